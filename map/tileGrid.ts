@@ -1,0 +1,33 @@
+import type {BoundingBox} from '@domain/geo';
+import {MIN_ZOOM} from '@/shared/map/mapConstants';
+
+export interface TileAddress {
+  z: number;
+  x: number;
+  y: number;
+}
+
+function calculateTileX(lng: number, zoom: number): number {
+  return Math.floor(((lng + 180) / 360) * 2 ** zoom);
+}
+
+function calculateTileY(lat: number, zoom: number): number {
+  const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180));
+  return Math.floor(((1 - mercatorY / Math.PI) / 2) * 2 ** zoom);
+}
+
+/** Yields every tile that a renderer can request for `bounds`, from `MIN_ZOOM` to `maxZoom`. */
+export function* iterateTiles(
+  {west, south, east, north}: BoundingBox,
+  maxZoom: number,
+): Generator<TileAddress> {
+  for (let z = MIN_ZOOM; z <= maxZoom; z++) {
+    const maxX = calculateTileX(east, z);
+    const maxY = calculateTileY(south, z);
+    for (let x = calculateTileX(west, z); x <= maxX; x++) {
+      for (let y = calculateTileY(north, z); y <= maxY; y++) {
+        yield {z, x, y};
+      }
+    }
+  }
+}

@@ -27,7 +27,7 @@ export const MAX_NOTE_LENGTH = 500;
 export const MAX_MESSAGE_LENGTH = 2_000;
 export const MAX_SUBJECT_LENGTH = 120;
 export const MAX_ITEM_LENGTH = 100;
-/** Photo limits apply to the length of the JPEG data URL. */
+/** Photo limits apply to the length of the JPEG or PNG data URL. */
 export const MAX_PROFILE_PHOTO_LENGTH = 30 * 1024;
 export const MAX_PARCEL_PHOTO_LENGTH = 300 * 1024;
 

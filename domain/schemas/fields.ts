@@ -64,7 +64,7 @@ export function createPhotoSchema(
   return string()
     .max(maxLength, encodeFieldError('photoTooLarge'))
     .matches(
-      /^data:image\/jpeg;base64,[A-Za-z0-9+/]+=*$/,
+      /^data:image\/(jpeg|png);base64,[A-Za-z0-9+/]+=*$/,
       encodeFieldError('photoInvalid'),
     );
 }

@@ -7,4 +7,11 @@ module.exports = {
     ],
     'react-native-worklets/plugin',
   ],
+  overrides: [
+    {
+      // The plugin also rewrites `process.env`, so it applies to the release entry alone.
+      test: filename => filename === `${__dirname}/index.js`,
+      plugins: [['module:react-native-dotenv', {quiet: true}]],
+    },
+  ],
 };

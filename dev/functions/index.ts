@@ -1,0 +1,5 @@
+import '../disableMetadataDetection';
+import {createFunctions} from '../../functions/src/createFunctions';
+import {fakeProviders} from './fakeProviders';
+
+module.exports = createFunctions(fakeProviders);

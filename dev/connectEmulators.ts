@@ -1,4 +1,8 @@
-import {connectAuthEmulator} from 'firebase/auth';
+import {
+  connectAuthEmulator,
+  signInWithCustomToken,
+  type Auth,
+} from 'firebase/auth';
 import {connectFirestoreEmulator} from 'firebase/firestore';
 import {connectFunctionsEmulator} from 'firebase/functions';
 import type {FirebaseClient} from '@/shared/api/firebaseClient';
@@ -11,4 +15,9 @@ export function connectEmulators(client: FirebaseClient, host: string): void {
   });
   connectFirestoreEmulator(client.firestore, host, EMULATOR_PORTS.firestore);
   connectFunctionsEmulator(client.functions, host, EMULATOR_PORTS.functions);
+}
+
+/** Skips the SMS code: the Auth emulator accepts unsigned JSON as a custom token. */
+export async function signInAsUser(auth: Auth, userId: string): Promise<void> {
+  await signInWithCustomToken(auth, JSON.stringify({uid: userId}));
 }

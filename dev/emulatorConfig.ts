@@ -11,3 +11,6 @@ export const DEV_FIREBASE_OPTIONS: FirebaseOptions = {
   projectId: DEV_PROJECT_ID,
   apiKey: 'emulator',
 };
+
+export const PREVIEW_PORT = 5173;
+export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${PREVIEW_PORT}`;

@@ -52,7 +52,7 @@ service cloud.firestore {
       function isProfilePhoto(photoUrl) {
         return photoUrl is string
           && photoUrl.size() <= 30 * 1024
-          && photoUrl.matches('data:image/jpeg;base64,[A-Za-z0-9+/]+=*');
+          && photoUrl.matches('data:image/(jpeg|png);base64,[A-Za-z0-9+/]+=*');
       }
 
       function isProfileUpdate(user) {

@@ -47,7 +47,7 @@ export type PhotoResult =
   | {status: 'cancelled' | 'denied' | 'failed'};
 
 export interface PhotoPicker {
-  /** `photoUrl` is a resized JPEG data URL. */
+  /** `photoUrl` is a resized JPEG or PNG data URL. */
   pickPhoto(request: PhotoRequest): Promise<PhotoResult>;
 }
 

@@ -1,3 +1,5 @@
+import type {Colors} from './colors';
+
 export const SPACING = {
   xs: 4,
   sm: 8,
@@ -36,3 +38,8 @@ export const TYPOGRAPHY = {
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
 export const MAX_FONT_SCALE = 1.6;
+
+/** The shadow of anything that floats over a map or a screen. */
+export function createShadow(colors: Colors): {boxShadow: string} {
+  return {boxShadow: `0 2px 10px ${colors.shadow}`};
+}

@@ -1,0 +1,4 @@
+import type {stopEditor as english} from '../en/stopEditor';
+import type {Translation} from '../translation';
+
+export const stopEditor: Translation<typeof english> = {};

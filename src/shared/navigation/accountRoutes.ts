@@ -1,0 +1,7 @@
+export type SignInRoutes = {
+  SignIn: undefined;
+};
+
+export type AccountRoutes = {
+  Profile: undefined;
+};

@@ -1,0 +1,14 @@
+/** Prefills the subject of a new ticket. */
+export type TicketTopic =
+  | 'fee_dispute'
+  | 'cancel_order'
+  | 'order_help'
+  | 'approval'
+  | 'remaining_balance';
+
+export type ConversationRoutes = {
+  Chat: {orderId: string};
+  Support: undefined;
+  NewTicket: {orderId?: string; topic?: TicketTopic} | undefined;
+  Ticket: {ticketId: string};
+};

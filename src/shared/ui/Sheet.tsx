@@ -1,0 +1,119 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {useFocusEffect} from '@react-navigation/native';
+import type {LucideIcon} from 'lucide-react-native';
+import {useCallback, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BackHandler, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {Tone} from '../theme/colors';
+import {SIZE, SPACING} from '../theme/tokens';
+import {IconTile} from './Icon';
+import {Column, Row} from './Layout';
+import {OfflineBanner} from './OfflineBanner';
+import {Caption, Heading} from './Text';
+import {IsInSheetContext} from './TextInput';
+import {useSheetProps} from './useSheetProps';
+
+interface SheetProps {
+  onClose: () => void;
+  /** Keeps the sheet open while its request is in flight. */
+  isLocked?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A modal sheet that is open while it is mounted, and covers its parent. Render it
+ * beside a stack screen's `Screen`, or as a route so that it also covers the tab bar.
+ */
+export function Sheet({
+  onClose,
+  isLocked = false,
+  children,
+}: SheetProps): ReactElement {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sheetProps = useSheetProps();
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          if (!isLocked) {
+            onClose();
+          }
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [isLocked, onClose]),
+  );
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={isLocked ? 'none' : 'close'}
+        accessibilityLabel={t('common.dismiss')}
+        accessibilityHint=""
+      />
+    ),
+    [isLocked, t],
+  );
+
+  return (
+    <View role="dialog" aria-modal style={StyleSheet.absoluteFill}>
+      <BottomSheet
+        {...sheetProps}
+        enablePanDownToClose={!isLocked}
+        backdropComponent={renderBackdrop}
+        onClose={onClose}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Column
+            gap="md"
+            style={[
+              styles.content,
+              {paddingBottom: insets.bottom + SPACING.md},
+            ]}>
+            <OfflineBanner isInline />
+            <IsInSheetContext value>{children}</IsInSheetContext>
+          </Column>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+interface SheetHeaderProps {
+  title: string;
+  subtitle?: string;
+  icon: LucideIcon;
+  tone?: Tone;
+}
+
+export function SheetHeader({
+  title,
+  subtitle,
+  icon,
+  tone,
+}: SheetHeaderProps): ReactElement {
+  return (
+    <Row gap="md">
+      <IconTile icon={icon} tone={tone} size={SIZE.touchTarget} />
+      <Column isFlexible>
+        <Heading aria-live="polite">{title}</Heading>
+        {subtitle !== undefined && <Caption>{subtitle}</Caption>}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: SPACING.xl, paddingTop: SPACING.xs},
+});

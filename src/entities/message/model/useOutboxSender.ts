@@ -1,0 +1,3 @@
+export function useOutboxSender(): null {
+  return null;
+}

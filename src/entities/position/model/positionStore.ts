@@ -1,0 +1,66 @@
+import {useCallback, useEffect} from 'react';
+import {create} from 'zustand';
+import {useAppResume} from '@/shared/lib/useAppResume';
+import type {
+  PermissionStatus,
+  Position,
+} from '@/shared/services/deviceServices';
+import {useServices} from '@/shared/services/ServicesContext';
+
+interface PositionState {
+  /** Null until it has been checked. */
+  permission: PermissionStatus | null;
+  /** Null without permission, before the first fix, and while location is switched off. */
+  position: Position | null;
+  isUnavailable: boolean;
+}
+
+/** The device's own position. */
+export const usePositionStore = create<PositionState>(() => ({
+  permission: null,
+  position: null,
+  isUnavailable: false,
+}));
+
+/** Keeps the permission current, and watches the position while `isWatching` is true. */
+export function usePositionSync(isWatching: boolean): void {
+  const {locationService} = useServices();
+  const isGranted = usePositionStore(state => state.permission === 'granted');
+  const refreshPermission = useCallback(() => {
+    locationService
+      .checkPermission()
+      .then(permission => usePositionStore.setState({permission}));
+  }, [locationService]);
+
+  useEffect(refreshPermission, [refreshPermission]);
+  useAppResume(refreshPermission);
+
+  useEffect(() => {
+    if (!isGranted || !isWatching) {
+      return undefined;
+    }
+    const stopWatching = locationService.watchPosition(
+      position => usePositionStore.setState({position, isUnavailable: false}),
+      () => usePositionStore.setState({position: null, isUnavailable: true}),
+    );
+    return () => {
+      stopWatching();
+      usePositionStore.setState({position: null, isUnavailable: false});
+    };
+  }, [locationService, isGranted, isWatching]);
+}
+
+/** Returns a function that shows the system prompt, or opens the settings once the prompt is spent. */
+export function useLocationPermissionRequest(): () => Promise<void> {
+  const {locationService, externalApps} = useServices();
+
+  return async () => {
+    if (usePositionStore.getState().permission === 'denied') {
+      await externalApps.openSettings();
+    } else {
+      usePositionStore.setState({
+        permission: await locationService.requestPermission(),
+      });
+    }
+  };
+}

@@ -1,0 +1,3 @@
+export function AgentNavigator(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DriverNavigator(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+export function SignInNavigator(): null {
+  return null;
+}
+export function NewAccountNavigator(): null {
+  return null;
+}

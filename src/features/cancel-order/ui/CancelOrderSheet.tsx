@@ -1,0 +1,3 @@
+export function CancelOrderSheet(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationPresenter(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AcceptOfferSheet(): null {
+  return null;
+}

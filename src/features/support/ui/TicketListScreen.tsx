@@ -1,0 +1,3 @@
+export function TicketListScreen(): null {
+  return null;
+}

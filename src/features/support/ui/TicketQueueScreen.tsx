@@ -1,0 +1,3 @@
+export function TicketQueueScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TicketScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrackingScreen(): null {
+  return null;
+}

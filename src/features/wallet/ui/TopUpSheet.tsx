@@ -1,0 +1,3 @@
+export function TopUpSheet(): null {
+  return null;
+}

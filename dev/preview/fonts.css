@@ -1,0 +1,14 @@
+@font-face {
+  font-family: 'IBMPlexSansArabic-Regular';
+  src: url('../../assets/fonts/IBMPlexSansArabic-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'IBMPlexSansArabic-Medium';
+  src: url('../../assets/fonts/IBMPlexSansArabic-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'IBMPlexSansArabic-Bold';
+  src: url('../../assets/fonts/IBMPlexSansArabic-Bold.ttf');
+}

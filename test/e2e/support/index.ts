@@ -1,0 +1,12 @@
+export {expect, type Page} from '@playwright/test';
+export * from '../../../dev/data/samplePlaces';
+export * from '../../../dev/emulatorAdmin';
+export type {Account} from '../../../dev/factories/accounts';
+export * from '../../../dev/factories/conversations';
+export * from '../../../dev/factories/orders';
+export * from '../../../dev/factories/orderSteps';
+export * from '../../../dev/factories/wallets';
+export * from './accounts';
+export * from './device';
+export * from './fixtures';
+export * from './network';

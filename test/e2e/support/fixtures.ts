@@ -21,6 +21,9 @@ const EMULATOR_DATA_URLS = [
   `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}/emulator/v1/projects/${DEV_PROJECT_ID}/accounts`,
 ];
 
+/** Firestore's transport requests this after a stream fails. The browser resolves no host name, so it is never sent. */
+const FIRESTORE_NETWORK_PROBE_PATH = '/images/cleardot.gif';
+
 interface OpenAppOptions extends Partial<
   Pick<DeviceState, 'position' | 'promptResult'>
 > {
@@ -44,8 +47,12 @@ function recordErrors(context: BrowserContext, errors: string[]) {
     errors.push(webError.error().stack || String(webError.error()));
   });
   context.on('request', request => {
-    const {hostname} = new URL(request.url());
-    if (hostname && hostname !== LOOPBACK_HOST) {
+    const {hostname, pathname} = new URL(request.url());
+    if (
+      hostname &&
+      hostname !== LOOPBACK_HOST &&
+      pathname !== FIRESTORE_NETWORK_PROBE_PATH
+    ) {
       errors.push(`Request to another host: ${request.url()}`);
     }
   });

@@ -39,6 +39,7 @@ export function buildReleaseBundle(
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/assets`,
   ]);
   const sourceMap: {sources: string[]} = JSON.parse(
     readFileSync(sourceMapPath, 'utf8'),

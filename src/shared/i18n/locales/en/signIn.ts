@@ -1,1 +1,16 @@
-export const signIn = {};
+export const signIn = {
+  tagline: 'Ask once. Pick your price.',
+  phoneTitle: 'What’s your number?',
+  phoneBody: 'We’ll text you a {{digitCount}}-digit code.',
+  phoneLabel: 'Mobile number',
+  sendCode: 'Send code',
+  enterExistingCode: 'I already have a code',
+  offline: 'No connection. You can carry on once it’s back.',
+  codeTitle: 'Enter the code',
+  codeSentTo: 'We texted it to',
+  codeLabel: 'Sign-in code',
+  changeNumber: 'Change number',
+  resendCountdown: 'You can ask for a new code in {{time}}',
+  resend: 'Send a new code',
+  verify: 'Continue',
+};

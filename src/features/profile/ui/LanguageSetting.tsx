@@ -1,0 +1,36 @@
+import Languages from 'lucide-react-native/icons/languages';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {LANGUAGES} from '@domain/user';
+import {useLanguage} from '@/shared/i18n/useLanguage';
+import {IconTile} from '@/shared/ui/Icon';
+import {ListRow} from '@/shared/ui/ListRow';
+import {ErrorNotice} from '@/shared/ui/Notice';
+import {SegmentedControl} from '@/shared/ui/SegmentedControl';
+import {useUserUpdate} from '../model/useUserUpdate';
+
+/** Writes only the user document. The app's language follows that document, so the two cannot disagree. */
+export function LanguageSetting(): ReactElement {
+  const {t} = useTranslation();
+  const currentLanguage = useLanguage();
+  const {saveChanges, error} = useUserUpdate();
+
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon={Languages} />}
+        title={t('profile.language')}
+        trailing={
+          <SegmentedControl
+            label={t('profile.language')}
+            options={LANGUAGES}
+            value={currentLanguage}
+            getOptionLabel={language => t(`profile.languageName.${language}`)}
+            onChange={language => saveChanges({language})}
+          />
+        }
+      />
+      <ErrorNotice error={error} />
+    </>
+  );
+}

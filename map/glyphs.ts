@@ -4,30 +4,22 @@ import {promisify} from 'node:util';
 import {range} from 'fontnik';
 import {MAP_FONTS} from '@/shared/map/mapConstants';
 import {writeFile} from './output';
-import {getOutputPaths, MAP_DIRECTORY} from './paths';
+import {PATHS} from './paths';
 
-const FONT_DIRECTORY = path.join(MAP_DIRECTORY, '../assets/fonts');
 const RANGE_SIZE = 256;
 /** Empty ranges are written too: MapLibre Native drops a whole tile when one range is missing. */
 const RANGE_COUNT = 256;
 
 const renderRange = promisify(range);
 
-async function writeFontGlyphs(
-  fontName: string,
-  glyphDirectory: string,
-): Promise<void> {
-  const fontPath = path.join(FONT_DIRECTORY, `${fontName}.ttf`);
+async function writeFontGlyphs(fontName: string): Promise<void> {
+  const fontPath = path.join(PATHS.fonts, `${fontName}.ttf`);
   const font = fs.readFileSync(fontPath);
   const fontModifiedMs = fs.statSync(fontPath).mtimeMs;
 
   async function writeRangeIfStale(start: number): Promise<void> {
     const end = start + RANGE_SIZE - 1;
-    const rangePath = path.join(
-      glyphDirectory,
-      fontName,
-      `${start}-${end}.pbf`,
-    );
+    const rangePath = path.join(PATHS.glyphs, fontName, `${start}-${end}.pbf`);
     const rangeStats = fs.statSync(rangePath, {throwIfNoEntry: false});
     if (!rangeStats || rangeStats.mtimeMs < fontModifiedMs) {
       writeFile(rangePath, await renderRange({font, start, end}));
@@ -41,9 +33,6 @@ async function writeFontGlyphs(
   );
 }
 
-export async function writeGlyphs(outputDirectory: string): Promise<void> {
-  const {glyphs} = getOutputPaths(outputDirectory);
-  await Promise.all(
-    Object.values(MAP_FONTS).map(fontName => writeFontGlyphs(fontName, glyphs)),
-  );
+export async function writeGlyphs(): Promise<void> {
+  await Promise.all(Object.values(MAP_FONTS).map(writeFontGlyphs));
 }

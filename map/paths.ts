@@ -1,22 +1,13 @@
-import path from 'node:path';
-
-export const MAP_DIRECTORY = __dirname;
-
-export interface OutputPaths {
-  tiles: string;
-  glyphs: string;
-  stagedTiles: string;
-  metadata: string;
-  places: string;
-}
-
-/** `generated` is shipped as assets, and the JSON in `build` is imported by the JavaScript bundle. */
-export function getOutputPaths(outputDirectory: string): OutputPaths {
-  return {
-    tiles: path.join(outputDirectory, 'generated/map/tiles'),
-    glyphs: path.join(outputDirectory, 'generated/map/glyphs'),
-    stagedTiles: path.join(outputDirectory, 'build/staged-tiles'),
-    metadata: path.join(outputDirectory, 'build/metadata.json'),
-    places: path.join(outputDirectory, 'build/places.json'),
-  };
-}
+/**
+ * Relative to the project root, where npm runs scripts. `map/generated` is shipped as assets,
+ * and the JSON in `map/build` is imported by the JavaScript bundle.
+ */
+export const PATHS = {
+  fonts: 'assets/fonts',
+  sources: 'map/sources',
+  tiles: 'map/generated/map/tiles',
+  glyphs: 'map/generated/map/glyphs',
+  stagedTiles: 'map/build/staged-tiles',
+  metadata: 'map/build/metadata.json',
+  places: 'map/build/places.json',
+};

@@ -18,3 +18,10 @@ export const KINDS_BY_CATEGORY: Record<PlaceCategory, [string, ...string[]]> = {
   street: ['minor_road', 'major_road', 'highway'],
   worship: ['place_of_worship'],
 };
+
+export function findCategory(kind: string): PlaceCategory | undefined {
+  const categories = Object.keys(KINDS_BY_CATEGORY) as PlaceCategory[];
+  return categories.find(category =>
+    KINDS_BY_CATEGORY[category].includes(kind),
+  );
+}

@@ -1,5 +1,4 @@
 import type {BoundingBox} from '@domain/geo';
-import {MIN_ZOOM} from '@/shared/map/mapConstants';
 
 export interface TileAddress {
   z: number;
@@ -16,12 +15,13 @@ function calculateTileY(lat: number, zoom: number): number {
   return Math.floor(((1 - mercatorY / Math.PI) / 2) * 2 ** zoom);
 }
 
-/** Yields every tile that a renderer can request for `bounds`, from `MIN_ZOOM` to `maxZoom`. */
+/** Yields every tile that a renderer can request for `bounds`. */
 export function* iterateTiles(
   {west, south, east, north}: BoundingBox,
+  minZoom: number,
   maxZoom: number,
 ): Generator<TileAddress> {
-  for (let z = MIN_ZOOM; z <= maxZoom; z++) {
+  for (let z = minZoom; z <= maxZoom; z++) {
     const maxX = calculateTileX(east, z);
     const maxY = calculateTileY(south, z);
     for (let x = calculateTileX(west, z); x <= maxX; x++) {

@@ -155,6 +155,7 @@ function SizedMap({
         notifyUserPan();
       }
     });
+    newMap.on('wheel', () => notifyUserPan());
     newMap.on('moveend', () => notifyCenterChange(newMap.getCenter()));
     newMap.once('style.load', () => setMap(newMap));
     trackIdleState(newMap);

@@ -66,6 +66,6 @@ export function createGroundLayers(colors: MapColors): LayerSpecification[] {
     createLanduseLayer('campuses', CAMPUS_KINDS, colors.campus),
     createLanduseLayer('parks', PARK_KINDS, colors.park),
     createPolygonLayer('water', colors.water),
-    createPolygonLayer('buildings', colors.building),
+    {...createPolygonLayer('buildings', colors.building), minzoom: 13},
   ];
 }

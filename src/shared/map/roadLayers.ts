@@ -4,12 +4,12 @@ import {TILE_SOURCE_ID} from './mapConstants';
 
 /** Line widths in points at zoom 10, 13, 15 and 18. */
 const ROAD_WIDTHS = {
-  minor_road: [0, 1.8, 5.5, 20],
-  major_road: [0.9, 3.8, 9, 30],
-  highway: [1.8, 5, 11, 34],
+  minor_road: [0.8, 2.3, 5.5, 20],
+  major_road: [1.4, 4, 9, 30],
+  highway: [2, 5.2, 11, 34],
 } as const;
-const CASING_WIDTH = 1.6;
-const MINOR_ROAD_MIN_ZOOM = 11;
+const CASING_WIDTH = 1.5;
+const MINOR_ROAD_MIN_ZOOM = 11.5;
 
 type RoadKind = keyof typeof ROAD_WIDTHS;
 
@@ -39,9 +39,9 @@ function createRoadLayer(
         ['exponential', 1.4],
         ['zoom'],
         10,
-        width10 + extraWidth * 0.6,
+        width10 + extraWidth,
         13,
-        width13 + extraWidth * 0.8,
+        width13 + extraWidth,
         15,
         width15 + extraWidth,
         18,
@@ -60,12 +60,6 @@ export function createRoadLayers(colors: MapColors): LineLayerSpecification[] {
       filter: ['==', ['get', 'kind_detail'], 'rail'],
       paint: {'line-color': colors.railway, 'line-width': 1.2},
     },
-    createRoadLayer('minor_road', 'casing', colors.roadCasing),
-    createRoadLayer('major_road', 'casing', colors.roadCasing),
-    createRoadLayer('minor_road', 'fill', colors.road),
-    createRoadLayer('major_road', 'fill', colors.road),
-    createRoadLayer('highway', 'casing', colors.highwayCasing),
-    createRoadLayer('highway', 'fill', colors.highway),
     {
       ...ROAD_SOURCE,
       id: 'metro-lines',
@@ -74,9 +68,15 @@ export function createRoadLayers(colors: MapColors): LineLayerSpecification[] {
       layout: {'line-join': 'round'},
       paint: {
         'line-color': colors.metro,
-        'line-opacity': 0.55,
-        'line-width': 1,
+        'line-opacity': 0.5,
+        'line-width': 1.2,
       },
     },
+    createRoadLayer('minor_road', 'casing', colors.roadCasing),
+    createRoadLayer('major_road', 'casing', colors.majorRoadCasing),
+    createRoadLayer('minor_road', 'fill', colors.road),
+    createRoadLayer('major_road', 'fill', colors.road),
+    createRoadLayer('highway', 'casing', colors.highwayCasing),
+    createRoadLayer('highway', 'fill', colors.highway),
   ];
 }

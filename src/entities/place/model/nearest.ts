@@ -15,9 +15,10 @@ export function estimateDistanceMeters(
 export function findNearest<T extends Coordinates>(
   candidates: T[],
   position: Coordinates,
+  maxDistanceMeters = Infinity,
 ): T | null {
   let nearest: T | null = null;
-  let minDistance = Infinity;
+  let minDistance = maxDistanceMeters;
   for (const candidate of candidates) {
     const distance = estimateDistanceMeters(position, candidate);
     if (distance < minDistance) {

@@ -23,7 +23,7 @@ export type LocalizedName = Record<Language, string>;
 export interface Place extends Coordinates {
   id: string;
   name: LocalizedName;
-  /** For a place that is itself a district, its city. */
+  /** For a place that is itself a district, its city or the nearest other district. */
   district: LocalizedName;
   category: PlaceCategory;
 }

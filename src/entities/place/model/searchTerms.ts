@@ -4,8 +4,7 @@ import {normalizeDigits} from '@domain/input/digits';
 const DIACRITIC_PATTERN = /[\u0300-\u036F]|[\u064B-\u065F]|\u0670|\u0640/g;
 const APOSTROPHE_PATTERN = /['`‘’ʻʼʾʿء]/g;
 const SEPARATOR_PATTERN = /[^a-z0-9\u0621-\u06D3]+/;
-const ARTICLES = new Set(['el', 'al', 'ال']);
-const ARTICLE_PREFIX_PATTERN = /^(el|al|ال)(?=.)/;
+const ARTICLE_PREFIX_PATTERN = /^(el|al|ال)/;
 
 function splitWords(text: string): string[] {
   return normalizeDigits(text)
@@ -34,17 +33,11 @@ function stripArticle(word: string): string {
   return word.replace(ARTICLE_PREFIX_PATTERN, '');
 }
 
-/** Returns normalized terms without definite articles, unless `text` is only an article. */
+/**
+ * Returns normalized terms without definite articles. A text of only an article gives one empty
+ * term, which is a prefix of every name.
+ */
 export function createSearchTerms(text: string): string[] {
-  const words = splitWords(text);
-  const significantWords = words.filter(word => !ARTICLES.has(word));
-  return (significantWords.length > 0 ? significantWords : words)
-    .map(stripArticle)
-    .map(normalizeSpelling);
-}
-
-/** Returns each word with and without its article, so that a query of only "ال" has results. */
-export function createIndexTerms(text: string): string[] {
-  const words = splitWords(text).flatMap(word => [word, stripArticle(word)]);
-  return [...new Set(words)].map(normalizeSpelling);
+  const terms = splitWords(text).map(stripArticle).map(normalizeSpelling);
+  return terms.length === 1 ? terms : terms.filter(term => term !== '');
 }

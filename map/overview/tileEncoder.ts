@@ -1,7 +1,7 @@
 import type {Feature} from 'geojson';
 import GeoJSONVT from 'geojson-vt';
 import {fromGeojsonVt} from 'vt-pbf';
-import type {TileAddress} from './tileGrid';
+import type {TileAddress} from '../tileGrid';
 
 /** Returns a function that encodes one vector tile from the features of each named layer. */
 export function createTileEncoder(

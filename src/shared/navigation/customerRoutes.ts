@@ -1,4 +1,5 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {Offer} from '@domain/offer';
 import type {ServiceType} from '@domain/order';
 
 export type CustomerTabRoutes = {
@@ -13,7 +14,8 @@ export type CustomerRoutes = {
   /** `sourceOrderId` prefills the form from an earlier order. */
   NewRequest: {serviceType: ServiceType; sourceOrderId?: string};
   Offers: {orderId: string};
-  AcceptOffer: {orderId: string; offerId: string};
+  /** An offer's terms never change, so the sheet opens with them and listens only for its withdrawal. */
+  AcceptOffer: {orderId: string; offer: Offer};
   Tracking: {orderId: string};
   CancelOrder: {orderId: string};
   OrderDetail: {orderId: string};

@@ -1,3 +1,79 @@
-export function OrderDetailScreen(): null {
-  return null;
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Order} from '@domain/order';
+import {useOrderContacts} from '@/entities/order/model/orderHooks';
+import {formatCancelReason} from '@/entities/order/model/orderText';
+import {OrderLoader} from '@/entities/order/ui/OrderLoader';
+import {OrderSummary} from '@/entities/order/ui/OrderSummary';
+import {TripCards} from '@/entities/order/ui/TripCards';
+import {ReceiptCard} from '@/entities/wallet/ui/ReceiptCard';
+import {joinDetails} from '@/shared/i18n/format';
+import type {ScreenProps} from '@/shared/navigation/routes';
+import {Card} from '@/shared/ui/Card';
+import {Notice} from '@/shared/ui/Notice';
+import {Screen, ScrollContent} from '@/shared/ui/Screen';
+import {Caption} from '@/shared/ui/Text';
+import {formatOutcome} from '../model/formatOutcome';
+import {DriverCard} from './DriverCard';
+import {OrderActions} from './OrderActions';
+
+function OrderDetail({order}: {order: Order}): ReactElement {
+  const {t} = useTranslation();
+  const contacts = useOrderContacts(order.id);
+  const outcomeText = formatOutcome(order);
+  const wasEverAccepted = order.statusHistory.some(
+    change => change.status === 'assigned',
+  );
+
+  return (
+    <Screen
+      title={t('order.title', {orderCode: order.orderCode})}
+      footer={<OrderActions order={order} />}>
+      <ScrollContent>
+        <Card>
+          <OrderSummary order={order} />
+          {outcomeText !== null && (
+            <Notice tone="positive" icon={CircleCheck} text={outcomeText} />
+          )}
+          {order.cancelledBy !== null && (
+            <Caption>
+              {joinDetails(
+                t(
+                  order.cancelledBy === 'customer'
+                    ? 'orderDetail.cancelledByYou'
+                    : 'orderDetail.cancelledBySupport',
+                ),
+                order.cancelReason && formatCancelReason(order.cancelReason),
+              )}
+            </Caption>
+          )}
+        </Card>
+        {order.driver && order.status !== 'cancelled' && (
+          <DriverCard order={order} driver={order.driver} />
+        )}
+        {wasEverAccepted && (
+          <ReceiptCard
+            order={order}
+            totalLabel={t(
+              order.isFinished
+                ? 'orderDetail.youPaid'
+                : 'orderDetail.paidSoFar',
+            )}
+          />
+        )}
+        <TripCards order={order} contacts={contacts.data} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function OrderDetailScreen({
+  route,
+}: ScreenProps<'OrderDetail'>): ReactElement {
+  return (
+    <OrderLoader orderId={route.params.orderId}>
+      {order => <OrderDetail order={order} />}
+    </OrderLoader>
+  );
 }

@@ -19,6 +19,11 @@ export const ledger: Translation<typeof english> = {
     agent_cancelled: 'الدعم لغى الطلب',
   },
   feeCause: 'الكابتن كان وصل',
+  feeWaived: 'إعفاء من رسوم الإلغاء',
+  receipt: 'الإيصال',
+  agreedPrice: 'السعر المتفق عليه {{price}}',
+  paidInCash: 'دفع كاش',
+  cashCause: 'للكابتن',
   topUpStatus: {
     succeeded: 'تم بنجاح',
     failed: 'فشل ومفيش خصم',

@@ -3,6 +3,7 @@ import type {Translation} from '../translation';
 
 export const order: Translation<typeof english> = {
   title: 'طلب {{orderCode}}',
+  untitled: 'الطلب',
   service: {
     delivery: 'توصيل',
     purchase: 'اشتريلي',

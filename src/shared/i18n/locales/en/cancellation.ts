@@ -1,1 +1,20 @@
-export const cancellation = {};
+export const cancellation = {
+  freeTitle: 'Cancel for free',
+  feeTitle: 'Cancel for {{fee}}?',
+  nothingAccepted: 'You haven’t accepted an offer, so nothing is held',
+  driverNotAtPickup: '{{name}} hasn’t reached the pickup yet',
+  driverAtPickup: '{{name}} is at the pickup',
+  backInWallet: 'Back in your wallet',
+  chargedToWallet: 'Charged to your wallet',
+  debt: 'Your wallet doesn’t cover the fee. You’ll owe {{amount}}, and your next top-up will settle it.',
+  reasonQuestion: 'Why are you cancelling?',
+  cancelRequest: 'Cancel request',
+  cancelOrder: 'Cancel order',
+  cancelAndPay: 'Cancel and pay {{fee}}',
+  keepOrder: 'Keep my order',
+  supportTitle: 'Support can cancel this for you',
+  pastPickup: 'Your captain has already picked up',
+  pastPickup_ride: 'Your ride has already started',
+  supportBody:
+    'Tell us what happened. Support decides the refund and adds it to your wallet.',
+};

@@ -16,6 +16,11 @@ export const ledger = {
     agent_cancelled: 'cancelled by support',
   },
   feeCause: 'captain at pickup',
+  feeWaived: 'cancellation fee waived',
+  receipt: 'Receipt',
+  agreedPrice: 'Agreed price {{price}}',
+  paidInCash: 'Paid in cash',
+  cashCause: 'to the captain',
   topUpStatus: {
     succeeded: 'Succeeded',
     failed: 'Failed, not charged',

@@ -1,5 +1,6 @@
 export const order = {
   title: 'Order {{orderCode}}',
+  untitled: 'Order',
   service: {
     delivery: 'Delivery',
     purchase: 'Buy for me',

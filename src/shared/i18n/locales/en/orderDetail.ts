@@ -1,1 +1,15 @@
-export const orderDetail = {};
+export const orderDetail = {
+  returned: '{{amount}} is back in your wallet.',
+  nothingPaid: 'This order cost you nothing.',
+  cancelledByYou: 'You cancelled',
+  cancelledBySupport: 'Cancelled by support',
+  youPaid: 'You paid',
+  paidSoFar: 'Paid so far',
+  rate: 'Rate',
+  rated: 'You rated {{stars}}',
+  disputeFee: 'Dispute the fee',
+  getHelp: 'Get help',
+  requestAgain: 'Request again',
+  seeOffers: 'See offers',
+  track: 'Track order',
+};

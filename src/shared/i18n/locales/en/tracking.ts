@@ -1,1 +1,21 @@
-export const tracking = {};
+export const tracking = {
+  live: 'Live',
+  locationDelayed: 'Location delayed · {{age}}',
+  headline: {
+    assigned: '{{name}} is on the way',
+    driver_arriving: '{{name}} is at the pickup',
+    in_progress: 'Your order is on its way',
+    in_progress_ride: 'You’re on your way',
+  },
+  stopProgress: 'Stop {{seq}} of {{stopCount}}',
+  minuteUnit: 'min',
+  dueNow: 'Due now',
+  late: '{{duration}} late',
+  cashDue: 'Have {{cash}} in cash ready',
+  noCashDue: 'No cash needed',
+  split: '{{price}} total · {{held}} from wallet',
+  finalPrice: 'The final price, with all fees included',
+  cancelFree: 'Cancel order · free',
+  cancelWithFee: 'Cancel order · {{fee}} fee',
+  cancelThroughSupport: 'Cancel through support',
+};

@@ -2,6 +2,7 @@ const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@react-navigation',
   '@gorhom',
+  '@notifee',
   '@shopify/flash-list',
   'lucide-react-native',
   '@?firebase',

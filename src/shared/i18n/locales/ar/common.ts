@@ -64,6 +64,12 @@ export const common: Translation<typeof english> = {
     user: 'مكانك',
     toggleDetails: 'اعرض أو اخفي التفاصيل',
   },
+  discard: {
+    title: 'تمسح اللي كتبته؟',
+    body: 'لو خرجت دلوقتي مش هيتحفظ.',
+    confirm: 'امسح واخرج',
+    cancel: 'كمّل',
+  },
   photo: {
     camera: 'الكاميرا',
     library: 'الصور',

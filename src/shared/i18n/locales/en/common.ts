@@ -57,6 +57,12 @@ export const common = {
     user: 'Your location',
     toggleDetails: 'Show or hide details',
   },
+  discard: {
+    title: 'Discard what you entered?',
+    body: 'It won’t be saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   photo: {
     camera: 'Camera',
     library: 'Gallery',

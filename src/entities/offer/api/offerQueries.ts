@@ -1,6 +1,4 @@
 import {
-  limit,
-  orderBy,
   query,
   where,
   type CollectionReference,
@@ -8,12 +6,11 @@ import {
   type Firestore,
   type Query,
 } from 'firebase/firestore';
-import {PAGE_SIZE} from '@domain/limits';
 import type {Offer} from '@domain/offer';
 import type {Order} from '@domain/order';
 import {getCollectionRef, getDocumentRef} from '@/shared/api/collections';
 
-function getOffersRef(firestore: Firestore): CollectionReference<Offer> {
+export function getOffersRef(firestore: Firestore): CollectionReference<Offer> {
   return getCollectionRef(firestore, 'offers');
 }
 
@@ -55,29 +52,5 @@ export function createCancelledOfferQuery(
     createOrderOffersQuery(firestore, order),
     where('driverId', '==', driverId),
     where('closeReason', '==', 'driver_cancelled'),
-  );
-}
-
-export function createDriverPendingOffersQuery(
-  firestore: Firestore,
-  driverId: string,
-): Query<Offer> {
-  return query(
-    getOffersRef(firestore),
-    where('driverId', '==', driverId),
-    where('status', '==', 'pending'),
-  );
-}
-
-/** The driver's most recently closed offers, whose `closeReason` says why each was lost. */
-export function createDriverClosedOffersQuery(
-  firestore: Firestore,
-  driverId: string,
-): Query<Offer> {
-  return query(
-    getOffersRef(firestore),
-    where('driverId', '==', driverId),
-    orderBy('closedAt', 'desc'),
-    limit(PAGE_SIZE),
   );
 }

@@ -9,6 +9,6 @@ export type TicketTopic =
 export type ConversationRoutes = {
   Chat: {orderId: string};
   Support: undefined;
-  NewTicket: {orderId?: string; topic?: TicketTopic} | undefined;
+  NewTicket: {orderId?: string; topic?: TicketTopic; text?: string} | undefined;
   Ticket: {ticketId: string};
 };

@@ -1,1 +1,51 @@
-export const support = {};
+export const support = {
+  ticket: 'Support ticket',
+  newTicket: 'New ticket',
+  teamName: 'Bikam support',
+  emptyTitle: 'How can we help?',
+  emptyBody:
+    'Ask about an order, a payment or your account, and we’ll reply here.',
+  awaitingReply: 'We’ve got your message and will reply here.',
+  closed: 'This ticket is closed.',
+  followUp: 'I still need help',
+  activeOrder: 'Active order',
+  status: {open: 'Open', answered: 'Answered', closed: 'Closed'},
+  topic: {
+    fee_dispute: 'I disagree with a cancellation fee',
+    cancel_order: 'I need to cancel my order',
+    order_help: 'I need help with an order',
+    approval: 'About my captain account’s approval',
+    remaining_balance: 'About my remaining balance',
+  },
+  form: {
+    subject: 'Subject',
+    subjectPlaceholder: 'What’s it about?',
+    order: 'Order (optional)',
+    chooseOrder: 'Choose an order',
+    pickerTitle: 'Which order is it about?',
+    noOrder: 'It isn’t about an order',
+    olderOrders: 'Show older orders',
+    messagePlaceholder: 'Tell us what happened',
+    messageHint: 'We’ll never ask for your sign-in code.',
+    submit: 'Send to support',
+  },
+  close: {
+    action: 'Close ticket',
+    title: 'Close this ticket?',
+    body: 'It stays readable, but nobody can reply.',
+    keep: 'Keep it open',
+  },
+  queue: {
+    filter: 'Ticket status',
+    emptyTitle: {
+      open: 'All caught up',
+      answered: 'No answered tickets',
+      closed: 'No closed tickets',
+    },
+    emptyBody: {
+      open: 'New tickets appear here as they arrive.',
+      answered: 'Tickets waiting on a customer or captain appear here.',
+      closed: 'Tickets appear here once they’re closed.',
+    },
+  },
+};

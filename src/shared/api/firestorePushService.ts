@@ -4,7 +4,22 @@ import type {PushService} from '../services/deviceServices';
 import {getCollectionRef} from './collections';
 import {subscribeToQuery, subscribeWithRetry} from './subscriptions';
 
-const RECENT_NOTIFICATION_COUNT = 5;
+const RECENT_NOTIFICATION_COUNT = 10;
+
+/** Compares two snapshots (newest first), and returns the added notifications oldest first. */
+export function findNewNotifications(
+  previous: UserNotification[],
+  current: UserNotification[],
+): UserNotification[] {
+  // A deletion moves an older notification into a full snapshot.
+  const minCreatedAt = previous[RECENT_NOTIFICATION_COUNT - 1]?.createdAt ?? 0;
+  const previousIds = new Set(previous.map(({id}) => id));
+  return current
+    .filter(
+      ({id, createdAt}) => !previousIds.has(id) && createdAt >= minCreatedAt,
+    )
+    .reverse();
+}
 
 /** Delivers notifications through a Firestore listener. It cannot wake a closed app. */
 export function createFirestorePushService(firestore: Firestore): PushService {
@@ -23,19 +38,15 @@ export function createFirestorePushService(firestore: Firestore): PushService {
       // The first snapshot only records what already exists, so nothing depends on the device clock.
       let previous: UserNotification[] | undefined;
 
-      function isNew({id, createdAt}: UserNotification): boolean {
-        return (
-          previous?.every(known => known.id !== id) === true &&
-          createdAt >= (previous.at(-1)?.createdAt ?? 0)
-        );
-      }
-
       return subscribeWithRetry(
         subscribeToQuery<UserNotification>,
         recentQuery,
         {
           onData: notifications => {
-            for (const notification of notifications.filter(isNew).reverse()) {
+            for (const notification of findNewNotifications(
+              previous ?? notifications,
+              notifications,
+            )) {
               listeners.forEach(listener => listener(notification));
             }
             previous = notifications;

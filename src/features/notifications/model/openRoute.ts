@@ -5,7 +5,7 @@ import {navigationRef} from '@/shared/navigation/navigationRef';
 import type {NotificationRoute} from './notificationRoutes';
 
 function createOpenAction({name, params}: NotificationRoute): NavigationAction {
-  const {routes} = navigationRef.getRootState();
+  const routes = navigationRef.getRootState()?.routes ?? [];
   const isTabNavigator = routes[0]?.name === name;
   const lastRouteWithName = routes.filter(route => route.name === name).at(-1);
   if (isTabNavigator || isEqual(lastRouteWithName?.params, params)) {

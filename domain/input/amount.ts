@@ -12,13 +12,20 @@ export type AmountParseResult =
   | {amount: number; errorCode?: never}
   | {amount?: never; errorCode: AmountErrorCode};
 
-const CURRENCY_PATTERN = /egp|l\.?e\.?|جنيه|ج\.?م\.?/i;
+const CURRENCY_NAMES = /egp|l\.?e\.?|جنيه|ج\.?م\.?/.source;
+const CURRENCY_PATTERN = new RegExp(
+  `^(${CURRENCY_NAMES})|(${CURRENCY_NAMES})$`,
+  'i',
+);
 const NUMBER_PATTERN = /^(\d[\d,\s]*)?(?:\.(\d*))?$/;
 const POUNDS_PATTERN = /^(\d*|[1-9]\d{0,2}([,\s]\d{3})+)$/;
 
 /** Parses typed pounds into piastres. `12,5` and `1.234` are ambiguous, so they are errors. */
 export function parseAmount(text: string): AmountParseResult {
-  const numberText = normalizeDigits(text).replace(CURRENCY_PATTERN, '').trim();
+  const numberText = normalizeDigits(text)
+    .trim()
+    .replace(CURRENCY_PATTERN, '')
+    .trim();
   if (numberText === '') {
     return {errorCode: 'required'};
   }

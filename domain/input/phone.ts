@@ -2,6 +2,7 @@ import {parsePhoneNumberFromString} from 'libphonenumber-js/min';
 import {normalizeDigits} from './digits';
 
 const EGYPTIAN_MOBILE_PATTERN = /^\+20(1[0125])(\d{4})(\d{4})$/;
+const EGYPTIAN_MOBILE_PREFIX_PATTERN = /^\+201[0125]/;
 
 /** Returns the E.164 form of a valid number, or null. A number without a country code is Egyptian. */
 export function parsePhone(text: string): string | null {
@@ -9,7 +10,14 @@ export function parsePhone(text: string): string | null {
     defaultCountry: 'EG',
     extract: false,
   });
-  return phone?.isValid() ? phone.number : null;
+  if (!phone?.isValid()) {
+    return null;
+  }
+  // The `min` metadata checks only lengths, and a mobile number less one digit has a landline's length.
+  const isIncompleteMobile =
+    EGYPTIAN_MOBILE_PREFIX_PATTERN.test(phone.number) &&
+    !isEgyptianMobile(phone.number);
+  return isIncompleteMobile ? null : phone.number;
 }
 
 export function isEgyptianMobile(e164Phone: string): boolean {

@@ -11,4 +11,7 @@ export type DriverRoutes = {
   DriverTabs: NavigatorScreenParams<DriverTabRoutes> | undefined;
   Quote: {orderId: string};
   DriverOrder: {orderId: string};
+  ConfirmArrival: undefined;
+  CollectCash: undefined;
+  DriverCancel: undefined;
 };

@@ -1,1 +1,138 @@
-export const driver = {};
+export const driver = {
+  showRequests: 'See requests',
+  getHelp: 'Get help',
+  notYet: 'Not yet',
+  approval: {
+    pending_approval: {
+      title: 'Waiting for approval',
+      body: 'We’re checking your details. This screen will change as soon as you’re approved.',
+    },
+    rejected: {
+      title: 'Not approved',
+      body: 'We couldn’t approve your captain account. Support can tell you why and what to do next.',
+    },
+  },
+  toggle: {
+    label: 'Online',
+    online: 'You’re online',
+    offline: 'You’re offline',
+    offlineHint: 'Go online to see requests',
+    onOrder: 'Finish your order to go offline',
+    locationRequired: 'Location is needed to go online',
+    locating: 'Finding your location…',
+    searching: 'Looking for requests within 5 km',
+    requestCount_one: '{{count}} request within 5 km',
+    requestCount_other: '{{count}} requests within 5 km',
+  },
+  location: {
+    title: 'Turn on location',
+    body: 'We use it to show you requests within 5 km, and to let customers follow their order. It’s shared only while you’re online, even with the screen off or another app open.',
+    action: {undetermined: 'Allow location', denied: 'Open settings'},
+    unavailableTitle: 'We can’t find your location',
+    unavailableBody:
+      'Check that location is switched on in your phone’s settings.',
+  },
+  background: {
+    title: 'You’re online on Bikam',
+    body: 'Your location is shared until you go offline.',
+    channelName: 'Location sharing',
+  },
+  requests: {
+    offlineTitle: 'Ready to drive?',
+    offlineBody:
+      'While you’re online, Bikam uses your location, even with the screen off or another app open.',
+    goOnline: 'Go online',
+    onOrderTitle: 'You’re on an order',
+    onOrderBody: 'New requests will show here when you’ve finished it.',
+    openOrder: 'Open the order',
+    emptyTitle: 'No requests nearby',
+    emptyBody: 'Stay online. We’ll tell you as soon as one is posted near you.',
+    pickupDistance: '{{distance}} away',
+    tripDistance: '{{distance}} trip',
+    expiresIn: 'Closes in {{time}}',
+    sendPrice: 'Send a price',
+  },
+  offer: {
+    own: 'Your offer: {{amount}}',
+    withdraw: 'Withdraw',
+    waiting:
+      'The customer is choosing. To change your price, withdraw this offer and send another.',
+    lostTitle: 'Your {{amount}} offer has closed',
+    lostReason: {
+      other_offer_accepted: 'The customer chose another captain.',
+      order_cancelled: 'The customer cancelled the request.',
+      order_expired: 'The customer didn’t choose in time.',
+    },
+  },
+  quote: {
+    title: 'Request',
+    price: 'Your price in EGP',
+    eta: 'I can reach the pickup in',
+    otherEta: 'Other',
+    etaMinutes: 'Minutes',
+    finalPrice: 'Your price is final. You can’t add anything later.',
+    includesGoods:
+      'Your price is final and includes the goods, about {{amount}}.',
+    belowEstimate:
+      'That’s less than the goods, about {{amount}}. You pay for them out of your price.',
+    send: 'Send offer',
+    offerAmount: 'Offer {{amount}}',
+    unavailableTitle: 'This request isn’t available',
+    unavailableBody: 'It has closed, or it’s more than 5 km from you.',
+  },
+  active: {
+    emptyTitle: 'No active order',
+    emptyBody: 'When a customer accepts your offer, the order opens here.',
+    stopProgress: 'Stop {{seq}} of {{stopCount}}',
+    note: '“{{note}}”',
+    callContact: 'Call this stop’s contact',
+    callCustomer: 'Call the customer',
+    chatWithUnread: 'Chat, {{unreadCount}} unread',
+    navigate: 'Navigate',
+    navigationFailed: 'We couldn’t open a maps app on this phone.',
+    cashToCollect: 'Cash to collect',
+    noCash: 'Paid by wallet. There’s no cash to collect.',
+    price: 'Your price',
+    permissionMissing:
+      'The customer can’t follow you. Allow location so that Bikam can share it, even with the screen off.',
+    locationUnavailable:
+      'The customer can’t follow you. Check that your phone’s location is on.',
+    action: {
+      arrived: 'Arrived',
+      picked_up: 'Picked up',
+      picked_up_ride: 'Start the ride',
+      next_stop: 'Next stop',
+      delivered: 'Delivered',
+      delivered_ride: 'End the ride',
+    },
+  },
+  arrival: {
+    title: 'Are you at the pickup?',
+    distance: 'You seem to be {{distance}} away',
+    body: 'Once you’ve arrived, the customer pays {{fee}} to cancel. Confirm only if you’re really there.',
+    confirm: 'Yes, I’m here',
+  },
+  cash: {
+    title: 'Collect the cash',
+    subtitle: 'The price is final, with nothing on top',
+    walletPart: 'The other {{amount}} is paid by wallet',
+    confirm: 'I’ve collected {{amount}}',
+  },
+  cancel: {
+    open: 'Cancel',
+    title: 'Cancel this order?',
+    body: 'It goes back to other captains, and you can’t offer on it again.',
+    reason: 'What happened?',
+    confirm: 'Cancel order',
+    keep: 'Keep order',
+  },
+  outcome: {
+    deliveredTitle: 'Order complete',
+    deliveredTitle_ride: 'Ride complete',
+    deliveredBody: 'Nice work. It’s been added to your earnings.',
+    cancelledByCustomer: 'The customer cancelled',
+    cancelledByAgent: 'Support cancelled this order',
+    cancelledBody:
+      'You don’t need to carry on. You’re free to take another request.',
+  },
+};

@@ -1,0 +1,48 @@
+import type {CallableInput} from '@domain/callables';
+import {
+  getCancellationOutcome,
+  isOutsideArrivalRadius,
+} from '@domain/cancellation';
+import type {Order} from '@domain/order';
+import {
+  findCurrentStop,
+  getNextDriverAction,
+  isActiveStatus,
+} from '@domain/orderStatus';
+import {getDistanceMeters} from '@/entities/position/model/distance';
+
+export type OrderStep = CallableInput<'advanceStatus'>;
+
+/** The step that the driver completes next, or null when the order is not active. */
+export function getCurrentStep(order: Order): OrderStep | null {
+  const stop = findCurrentStop(order);
+  return stop && isActiveStatus(order.status)
+    ? {
+        orderId: order.id,
+        expectedStatus: order.status,
+        expectedStopSeq: stop.seq,
+      }
+    : null;
+}
+
+/** The sheet that must confirm the current step, or null when the step needs no confirmation. */
+export function getConfirmationRoute(
+  order: Order,
+): 'ConfirmArrival' | 'CollectCash' | null {
+  switch (getNextDriverAction(order)) {
+    case 'arrived': {
+      const distanceMeters = getDistanceMeters(order.pickup);
+      return distanceMeters === null || isOutsideArrivalRadius(distanceMeters)
+        ? 'ConfirmArrival'
+        : null;
+    }
+    case 'delivered':
+      return order.cashAmount > 0 ? 'CollectCash' : null;
+    default:
+      return null;
+  }
+}
+
+export function canDriverCancel(order: Order): boolean {
+  return getCancellationOutcome(order, 'driver').kind === 'allowed';
+}

@@ -1,0 +1,57 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getNextDriverAction} from '@domain/orderStatus';
+import {formatEgp} from '@/shared/i18n/format';
+import {Amount} from '@/shared/ui/Amount';
+import {Button} from '@/shared/ui/Button';
+import {Inset} from '@/shared/ui/Card';
+import {Sheet, SheetHeader} from '@/shared/ui/Sheet';
+import {Caption} from '@/shared/ui/Text';
+import {useOrderSheet} from '../model/useOrderSheet';
+import {AdvanceButton} from './AdvanceButton';
+
+export function CollectCashSheet(): ReactElement | null {
+  const {t} = useTranslation();
+  const {order, closeSheet} = useOrderSheet(
+    activeOrder => getNextDriverAction(activeOrder) === 'delivered',
+  );
+
+  if (!order) {
+    return null;
+  }
+  return (
+    <Sheet onClose={closeSheet}>
+      <SheetHeader
+        icon={Banknote}
+        tone="positive"
+        title={t('driver.cash.title')}
+        subtitle={t('driver.cash.subtitle')}
+      />
+      <Inset align="center">
+        <Amount
+          variant="display"
+          color="positiveText"
+          amount={order.cashAmount}
+        />
+        {order.walletAmount > 0 && (
+          <Caption isCentered>
+            {t('driver.cash.walletPart', {
+              amount: formatEgp(order.walletAmount),
+            })}
+          </Caption>
+        )}
+      </Inset>
+      <AdvanceButton
+        isConfirmation
+        order={order}
+        label={t('driver.cash.confirm', {amount: formatEgp(order.cashAmount)})}
+      />
+      <Button
+        variant="secondary"
+        label={t('driver.notYet')}
+        onPress={closeSheet}
+      />
+    </Sheet>
+  );
+}

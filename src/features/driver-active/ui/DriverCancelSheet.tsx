@@ -1,0 +1,73 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  DRIVER_CANCEL_REASONS,
+  type CancelReasonCode,
+} from '@domain/cancellation';
+import type {Order} from '@domain/order';
+import {formatCancelReason} from '@/entities/order/model/orderText';
+import {useCallable} from '@/shared/api/useCallable';
+import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
+import {Button} from '@/shared/ui/Button';
+import {ChipGroup} from '@/shared/ui/ChipGroup';
+import {ErrorNotice} from '@/shared/ui/Notice';
+import {Sheet, SheetHeader} from '@/shared/ui/Sheet';
+import {Text} from '@/shared/ui/Text';
+import {canDriverCancel} from '../model/orderSteps';
+import {useOrderSheet} from '../model/useOrderSheet';
+
+export function DriverCancelSheet(): ReactElement | null {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {order, closeSheet} = useOrderSheet(canDriverCancel);
+  const {call, isLoading, error} = useCallable('cancelOrder');
+  const [reason, setReason] = useState<CancelReasonCode>();
+
+  async function cancelOrder({id, acceptedOfferId}: Order): Promise<void> {
+    const {isSuccess} = await call({
+      orderId: id,
+      expectedOfferId: acceptedOfferId,
+      reason,
+    });
+    if (isSuccess) {
+      navigation.popTo('DriverTabs', {screen: 'Requests'});
+    }
+  }
+
+  if (!order) {
+    return null;
+  }
+  return (
+    <Sheet onClose={closeSheet} isLocked={isLoading}>
+      <SheetHeader
+        icon={CircleX}
+        tone="accent"
+        title={t('driver.cancel.title')}
+        subtitle={t('driver.cancel.body')}
+      />
+      <Text weight="medium">{t('driver.cancel.reason')}</Text>
+      <ChipGroup
+        label={t('driver.cancel.reason')}
+        options={DRIVER_CANCEL_REASONS}
+        value={reason}
+        getOptionLabel={formatCancelReason}
+        onChange={setReason}
+      />
+      <ErrorNotice error={error} />
+      <Button
+        requiresConnection
+        isDisabled={reason === undefined}
+        isLoading={isLoading}
+        label={t('driver.cancel.confirm')}
+        onPress={() => cancelOrder(order)}
+      />
+      <Button
+        variant="secondary"
+        isDisabled={isLoading}
+        label={t('driver.cancel.keep')}
+        onPress={closeSheet}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,34 @@
+import Radar from 'lucide-react-native/icons/radar';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '@/shared/ui/EmptyState';
+import {Icon} from '@/shared/ui/Icon';
+import {PagedList} from '@/shared/ui/PagedList';
+import {PulseRings} from '@/shared/ui/PulseRings';
+import {useRequestStore} from '../model/requestStore';
+import {RequestCard} from './RequestCard';
+
+const SINGLE_PAGE = {hasMore: false, loadMore: () => {}};
+
+export function RequestList(): ReactElement {
+  const {t} = useTranslation();
+  const requests = useRequestStore();
+
+  return (
+    <PagedList
+      source={{...requests, ...SINGLE_PAGE}}
+      renderItem={order => <RequestCard order={order} />}
+      emptyState={
+        <EmptyState
+          illustration={
+            <PulseRings>
+              <Icon icon={Radar} size={48} color="accentText" />
+            </PulseRings>
+          }
+          title={t('driver.requests.emptyTitle')}
+          body={t('driver.requests.emptyBody')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getDriverStatus} from '@/entities/driver/model/driverStatus';
+import {useDriverProfileStore} from '@/entities/driver/model/driverStore';
+import {LiveContent} from '@/shared/ui/LiveContent';
+import {Screen} from '@/shared/ui/Screen';
+import {useLostOffer} from '../model/lostOffer';
+import {useOnlineToggle} from '../model/useOnlineToggle';
+import {LostOfferNotice} from './LostOfferNotice';
+import {OnlinePanel} from './OnlinePanel';
+import {RequestsContent} from './RequestsContent';
+
+export function RequestsScreen(): ReactElement {
+  const {t} = useTranslation();
+  const profile = useDriverProfileStore();
+  const toggle = useOnlineToggle();
+  const lostOffer = useLostOffer();
+
+  return (
+    <Screen
+      title={t('common.tabs.requests')}
+      headerContent={profile.data?.approved && <OnlinePanel toggle={toggle} />}
+      footer={lostOffer && <LostOfferNotice offer={lostOffer} />}>
+      <LiveContent source={profile}>
+        {data => (
+          <RequestsContent status={getDriverStatus(data)} toggle={toggle} />
+        )}
+      </LiveContent>
+    </Screen>
+  );
+}

@@ -1,5 +1,7 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/ar';
+import {isCancelReasonCode} from '@domain/cancellation';
+import {FEE_WAIVER_REASON} from '@domain/feeWaiver';
 import {formatAmountInput} from '@domain/input/amount';
 import {formatPhone} from '@domain/input/phone';
 import {SECOND_MS} from '@domain/limits';
@@ -103,4 +105,14 @@ export function joinDetails(
   return parts
     .filter(Boolean)
     .join(i18n.language === 'ar' ? '\u200F · ' : ' · ');
+}
+
+/** A stored reason is a preset's code or an agent's own words. */
+export function formatReason(reason: string): string {
+  if (reason === FEE_WAIVER_REASON) {
+    return i18n.t('ledger.feeWaived');
+  }
+  return isCancelReasonCode(reason)
+    ? i18n.t(`order.cancelReason.${reason}`)
+    : reason;
 }

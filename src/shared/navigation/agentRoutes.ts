@@ -10,4 +10,10 @@ export type AgentTabRoutes = {
 export type AgentRoutes = {
   AgentTabs: NavigatorScreenParams<AgentTabRoutes> | undefined;
   AgentOrder: {orderId: string};
+  Transcript: {orderId: string};
+  AgentCancel: {orderId: string};
+  AgentRefund: {orderId: string};
+  CustomerWallet: {customerId: string};
+  AdjustWallet: {customerId: string};
+  RejectDriver: {driverId: string};
 };

@@ -16,7 +16,12 @@ import {
   type WalletTxn,
   type WalletTxnType,
 } from '@domain/wallet';
-import {formatEgp, formatTime, joinDetails} from '@/shared/i18n/format';
+import {
+  formatEgp,
+  formatReason,
+  formatTime,
+  joinDetails,
+} from '@/shared/i18n/format';
 import {i18n} from '@/shared/i18n/i18n';
 import type {Tone} from '@/shared/theme/colors';
 import {IconTile} from '@/shared/ui/Icon';
@@ -52,7 +57,9 @@ function formatExplanation(txn: WalletTxn): string | null {
   if (txn.chargeKind === 'cancellation_fee') {
     return i18n.t('ledger.feeCause');
   }
-  return txn.cause ? i18n.t(`ledger.cause.${txn.cause}`) : txn.reason;
+  return txn.cause
+    ? i18n.t(`ledger.cause.${txn.cause}`)
+    : txn.reason && formatReason(txn.reason);
 }
 
 /** A row that changes the balance is signed. Holds, releases and unsettled top-ups are muted. */

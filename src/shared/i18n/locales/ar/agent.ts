@@ -1,4 +1,89 @@
 import type {agent as english} from '../en/agent';
 import type {Translation} from '../translation';
 
-export const agent: Translation<typeof english> = {};
+export const agent: Translation<typeof english> = {
+  call: 'اتصل بـ {{name}}',
+  customerPaid: 'العميل دفع',
+  reasonForCustomer: 'السبب (العميل هيشوفه)',
+  lookup: {
+    label: 'كود الطلب أو رقم الموبايل',
+    latest: 'آخر الطلبات',
+    results: 'النتايج',
+    keepTyping: 'كمّل كتابة',
+    noOrders: 'مفيش طلبات',
+    empty: {
+      latest: 'الطلبات هتظهر هنا أول ما العملاء ينشروها.',
+      incomplete: 'اكتب كود الطلب من 6 خانات، زي K7M2QX، أو رقم الموبايل كامل.',
+      code: 'مفيش طلب بالكود ده. راجعه مع العميل.',
+      phone: 'الرقم ده ملوش طلبات.',
+    },
+  },
+  transcript: {
+    title: 'سجل المحادثة',
+    newestFirst: 'الأحدث الأول',
+    emptyTitle: 'مفيش رسايل',
+    emptyBody: 'العميل والكابتن مبعتوش لبعض حاجة.',
+  },
+  cancel: {
+    title: 'تلغي الطلب ده؟',
+    subtitle: 'العميل مش هيدفع رسوم',
+    released: 'هيرجع للمحفظة',
+  },
+  refund: {
+    title: 'استرداد',
+    cancelTitle: 'إلغاء واسترداد',
+    amount: 'المبلغ المسترد',
+    presets: 'مبالغ مقترحة',
+    heldSummary: 'محجوز {{held}} · مفيش كاش اتحصّل',
+    paidSummary: 'اتدفع {{paid}} · اترد {{refunded}}',
+    preset: {nothing: 'ولا حاجة', half: 'النص', all: 'كله {{amount}}'},
+    customerPays: 'العميل هيدفع',
+    outdated:
+      'الطلب اتغيّر وإنت فاتح الصفحة، وممكن يكون المبلغ اترد بالفعل. راجع المبالغ اللي فوق.',
+    acknowledge: 'راجعت المبالغ الجديدة',
+  },
+  wallet: {
+    title: 'محفظة العميل',
+    balance: 'الرصيد {{amount}}',
+    held: 'محجوز {{amount}}',
+    adjust: 'تسوية المحفظة',
+    adjustSubtitle: 'لتصحيح غلط أو تعويض العميل',
+    direction: {add: 'إضافة', deduct: 'خصم'},
+    amount: 'المبلغ',
+    balanceNow: 'الرصيد دلوقتي',
+    balanceAfter: 'الرصيد بعدها',
+    emptyTitle: 'مفيش معاملات',
+    emptyBody: 'العميل ده لسه مستخدمش المحفظة.',
+  },
+  review: {
+    queue: {cancellations: 'الإلغاءات', drivers: 'كباتن جداد'},
+    emptyTitle: 'مفيش حاجة مستنياك',
+    empty: {
+      cancellations: 'الإلغاءات بعد قبول العرض هتظهر هنا.',
+      drivers: 'الكباتن اللي بيسجّلوا هيظهروا هنا.',
+    },
+    cancellation: 'الإلغاء',
+    cancelledBy: {
+      customer: 'العميل لغى',
+      driver: 'الكابتن لغى',
+      agent: 'الدعم لغى',
+    },
+    fee: 'رسوم {{amount}}',
+    noFee: 'من غير رسوم',
+    refunded: 'اترد {{amount}}',
+    timing: 'بعد {{elapsed}} د · الموعد {{eta}} د',
+    arrivalDistance: 'الكابتن ضغط «وصلت» وهو على بعد {{distance}} من أول محطة.',
+    markReviewed: 'تمت المراجعة',
+    waive: 'إعفاء من {{amount}}',
+  },
+  approval: {
+    approve: 'تفعيل',
+    reject: 'رفض',
+    revoke: 'إيقاف التفعيل',
+    rejected: 'مرفوض. {{reason}}',
+    rejectTitle: 'ترفض الكابتن ده؟',
+    rejectSubtitle: 'مش هيقدر يبقى أونلاين، وعروضه هتتسحب',
+    reason: 'السبب (الكابتن هيشوفه)',
+    rejectConfirm: 'ارفض الكابتن',
+  },
+};

@@ -1,3 +1,5 @@
+// Metro loads a named import on first use. The bare import initializes i18next before any hook needs it.
+import '@/shared/i18n/i18n';
 import type {ReactElement} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';

@@ -1,3 +1,4 @@
+import {useAcknowledgementStore} from '@/entities/driver/model/acknowledgementStore';
 import {useDriverProfileStore} from '@/entities/driver/model/driverStore';
 import {useOutboxStore} from '@/entities/message/model/outboxStore';
 import {
@@ -16,6 +17,7 @@ import type {UserStoreLifecycle} from '@/shared/lib/userStore';
 export const USER_STORES: UserStoreLifecycle[] = [
   useSessionStore,
   useDriverProfileStore,
+  useAcknowledgementStore,
   useOrderStore,
   useContactsStore,
   useWalletStore,

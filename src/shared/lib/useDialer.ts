@@ -15,6 +15,7 @@ export function useDialer(): (e164Phone: string) => void {
         Alert.alert(
           t('common.call'),
           t('common.dialerUnavailable', {phone: formatDisplayPhone(e164Phone)}),
+          [{text: t('common.done')}],
         ),
       );
   };

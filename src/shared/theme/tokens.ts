@@ -1,3 +1,4 @@
+import type {ViewStyle} from 'react-native';
 import type {Colors} from './colors';
 
 export const SPACING = {
@@ -39,7 +40,11 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 export const MAX_FONT_SCALE = 1.6;
 
-/** The shadow of anything that floats over a map or a screen. */
-export function createShadow(colors: Colors): {boxShadow: string} {
-  return {boxShadow: `0 2px 10px ${colors.shadow}`};
+/** The edge of anything that floats over a map. The border stands in for the shadow before Android 9. */
+export function createShadow(colors: Colors): ViewStyle {
+  return {
+    boxShadow: `0 2px 10px ${colors.shadow}`,
+    borderWidth: 0.5,
+    borderColor: colors.outline,
+  };
 }

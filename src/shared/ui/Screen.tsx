@@ -82,6 +82,7 @@ export function ScrollContent({
     <ScrollView
       ref={ref}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       contentContainerStyle={styles.content}>
       {children}
     </ScrollView>

@@ -8,7 +8,7 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 export function SegmentedControl<Value extends string | number>(
-  props: SelectionProps<Value>,
+  props: SelectionProps<Value> & {isDisabled?: boolean},
 ): ReactElement {
   const colors = useColors();
   const selectedStyle = {
@@ -29,6 +29,7 @@ export function SegmentedControl<Value extends string | number>(
             key={option}
             role="radio"
             aria-checked={isSelected}
+            disabled={props.isDisabled}
             onPress={() => props.onChange(option)}
             style={styles.touchTarget}>
             <Column

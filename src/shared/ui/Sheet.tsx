@@ -5,9 +5,9 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {useFocusEffect} from '@react-navigation/native';
 import type {LucideIcon} from 'lucide-react-native';
-import {useCallback, type ReactElement, type ReactNode} from 'react';
+import {useCallback, useEffect, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, StyleSheet, View} from 'react-native';
+import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Tone} from '../theme/colors';
 import {SIZE, SPACING} from '../theme/tokens';
@@ -37,6 +37,9 @@ export function Sheet({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const sheetProps = useSheetProps();
+
+  // The sheet rises only for the keyboard of its own fields, so another field's would cover it.
+  useEffect(() => Keyboard.dismiss(), []);
 
   useFocusEffect(
     useCallback(() => {

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {
   Platform,
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
@@ -18,6 +19,11 @@ import {useColors} from '../theme/useColors';
 /** On both phone platforms, `left` means the start of the layout direction. */
 const START_ALIGNMENT = Platform.select({native: 'left' as const});
 
+/** Android ignores `writingDirection` and follows the first strong character, so the text starts with one. */
+const DIRECTION_MARKS = Platform.select({
+  android: {ltr: '\u200E', rtl: '\u200F', auto: ''},
+});
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   weight?: FontWeight;
@@ -31,10 +37,13 @@ export function Text({
   color = 'textPrimary',
   isCentered,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
-  const writingDirection = useDirection();
+  const appDirection = useDirection();
+  const writingDirection =
+    StyleSheet.flatten(style)?.writingDirection ?? appDirection;
 
   return (
     <NativeText
@@ -49,8 +58,10 @@ export function Text({
         },
         style,
       ]}
-      {...props}
-    />
+      {...props}>
+      {DIRECTION_MARKS?.[writingDirection]}
+      {children}
+    </NativeText>
   );
 }
 

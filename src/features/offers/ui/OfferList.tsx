@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Animated, {FadeInDown, LinearTransition} from 'react-native-reanimated';
 import type {Offer} from '@domain/offer';
+import {useAnnouncement} from '@/shared/lib/useAnnouncement';
 import {useFrozenWhileTouched} from '@/shared/lib/useFrozenWhileTouched';
 import {ChipGroup} from '@/shared/ui/ChipGroup';
 import {Icon} from '@/shared/ui/Icon';
@@ -22,6 +23,7 @@ export function OfferList({offers}: {offers: Offer[]}): ReactElement {
   const {t} = useTranslation();
   const [sortKey, setSortKey] = useState<OfferSortKey>('price');
   const [shownOffers, touchHandlers] = useFrozenWhileTouched(offers);
+  useAnnouncement(t('offers.countAnnouncement', {offerCount: offers.length}));
 
   return (
     <ScrollContent>
@@ -32,7 +34,7 @@ export function OfferList({offers}: {offers: Offer[]}): ReactElement {
         getOptionLabel={key => t(`offers.sort.${key}`)}
         onChange={setSortKey}
       />
-      <Column gap="md" role="list" aria-live="polite" {...touchHandlers}>
+      <Column gap="md" role="list" {...touchHandlers}>
         {sortOffers(shownOffers, sortKey).map((offer, index) => (
           <Animated.View
             key={offer.id}

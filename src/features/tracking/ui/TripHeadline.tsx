@@ -12,6 +12,7 @@ import {
   joinDetails,
 } from '@/shared/i18n/format';
 import {useServerNowMs} from '@/shared/lib/serverClock';
+import {useAnnouncement} from '@/shared/lib/useAnnouncement';
 import {Badge} from '@/shared/ui/Badge';
 import {Column, Row} from '@/shared/ui/Layout';
 import {Caption, Heading, Text} from '@/shared/ui/Text';
@@ -83,16 +84,16 @@ export function TripHeadline({
   const {t} = useTranslation();
   const {acceptedAt, etaMinutes} = order;
   const stop = findCurrentStop(order);
+  const headline = t(`tracking.headline.${status}`, {
+    name: formatFirstName(order.driver?.name),
+    context: getServiceContext(order.serviceType),
+  });
+  useAnnouncement(headline);
 
   return (
     <Row gap="md">
       <Column isFlexible>
-        <Heading aria-live="polite">
-          {t(`tracking.headline.${status}`, {
-            name: formatFirstName(order.driver?.name),
-            context: getServiceContext(order.serviceType),
-          })}
-        </Heading>
+        <Heading>{headline}</Heading>
         {stop && (
           <Caption numberOfLines={1}>
             {joinDetails(

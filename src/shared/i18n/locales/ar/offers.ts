@@ -6,6 +6,7 @@ export const offers: Translation<typeof english> = {
   timeLeft: 'باقي {{time}}',
   waitingTitle: 'بنسأل الكباتن اللي حواليك',
   waitingBody: 'العروض هتظهر هنا أول ما توصل.',
+  countAnnouncement: 'العروض لحد دلوقتي: {{offerCount}}',
   sortBy: 'رتّب العروض',
   sort: {price: 'أقل سعر', eta: 'الأسرع', rating: 'الأعلى تقييمًا'},
   highlight: {price: 'أقل سعر', eta: 'الأسرع', rating: 'أعلى تقييم'},

@@ -3,6 +3,7 @@ export const offers = {
   timeLeft: '{{time}} left',
   waitingTitle: 'Asking captains nearby',
   waitingBody: 'Offers appear here as they come in.',
+  countAnnouncement: 'Offers so far: {{offerCount}}',
   sortBy: 'Sort offers',
   sort: {price: 'Lowest price', eta: 'Fastest', rating: 'Top rated'},
   highlight: {price: 'Best price', eta: 'Fastest', rating: 'Top rated'},

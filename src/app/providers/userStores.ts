@@ -1,5 +1,6 @@
 import {useAcknowledgementStore} from '@/entities/driver/model/acknowledgementStore';
 import {useDriverProfileStore} from '@/entities/driver/model/driverStore';
+import {useConversationStore} from '@/entities/message/model/conversationStore';
 import {useOutboxStore} from '@/entities/message/model/outboxStore';
 import {
   useContactsStore,
@@ -23,5 +24,6 @@ export const USER_STORES: UserStoreLifecycle[] = [
   useWalletStore,
   useWalletHistoryStore,
   useOutboxStore,
+  useConversationStore,
   useRecentPlacesStore,
 ];

@@ -83,7 +83,7 @@ export const agent: Translation<typeof english> = {
     rejected: 'مرفوض. {{reason}}',
     rejectTitle: 'ترفض الكابتن ده؟',
     rejectSubtitle: 'مش هيقدر يبقى أونلاين، وعروضه هتتسحب',
-    reason: 'السبب (الكابتن هيشوفه)',
+    reason: 'السبب',
     rejectConfirm: 'ارفض الكابتن',
   },
 };

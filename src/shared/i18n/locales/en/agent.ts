@@ -81,7 +81,7 @@ export const agent = {
     rejected: 'Not approved. {{reason}}',
     rejectTitle: 'Reject this captain?',
     rejectSubtitle: 'They can’t go online, and their offers are withdrawn',
-    reason: 'Reason (the captain sees it)',
+    reason: 'Reason',
     rejectConfirm: 'Reject captain',
   },
 };

@@ -24,7 +24,7 @@ export function createDottedLineLayer(color: string): LineLayerSpecification {
     paint: {
       'line-color': color,
       'line-width': 3.5,
-      'line-dasharray': [0.01, 2.2],
+      'line-dasharray': [0.01, 1.8],
     },
   };
 }

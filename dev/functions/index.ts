@@ -1,4 +1,5 @@
 import '../disableMetadataDetection';
+import './muteDebugLogs';
 import {createFunctions} from '../../functions/src/createFunctions';
 import {fakeProviders} from './fakeProviders';
 

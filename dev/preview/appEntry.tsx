@@ -1,6 +1,6 @@
+import './browserPatches';
 import {disableNetwork, enableNetwork} from 'firebase/firestore';
 import {createRoot} from 'react-dom/client';
-import {TextInput} from 'react-native';
 import {signInAsUser} from '../connectEmulators';
 import {deviceStore} from './fakes/deviceStore';
 import {PreviewApp} from './PreviewApp';
@@ -23,11 +23,6 @@ async function applyLaunchOptions(): Promise<void> {
     await signInAsUser(firebase.auth, userId);
   }
 }
-
-// BottomSheetTextInput calls this method on blur, and react-native-web lacks it.
-Object.assign(TextInput.State, {
-  currentlyFocusedInput: TextInput.State.currentlyFocusedField,
-});
 
 deviceStore.subscribe((state, previousState) => {
   if (state.permissions !== previousState.permissions) {

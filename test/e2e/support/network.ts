@@ -11,6 +11,8 @@ const BACKEND_URLS = `http://${LOOPBACK_HOST}:{${Object.values(EMULATOR_PORTS).j
 
 /** The app's own files still load, as on a phone, so `page.reload()` is an offline cold start. */
 export async function goOffline(page: Page) {
+  // Chromium treats a page from a route as remote, so it needs this permission to reach the emulators.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().route(APP_FILE_URLS, async route => {
     await route.fulfill({response: await route.fetch()});
   });

@@ -40,12 +40,12 @@ const RECEIVED_COLORS: BubbleColors = {
   detail: 'textSecondary',
 };
 const SENT_COLORS: BubbleColors = {
-  background: 'textPrimary',
-  text: 'textInverse',
-  detail: 'textInverse',
+  background: 'ownBubble',
+  text: 'onAccent',
+  detail: 'onAccent',
 };
 const OWN_COLORS: Record<DeliveryStatus, BubbleColors> = {
-  pending: {...SENT_COLORS, background: 'textSecondary'},
+  pending: {...SENT_COLORS, background: 'unsentBubble'},
   sent: SENT_COLORS,
   read: SENT_COLORS,
   failed: {
@@ -102,7 +102,7 @@ export function MessageBubble({
           <Icon
             icon={STATUS_ICONS[status]}
             size={15}
-            color={status === 'read' ? 'userLocation' : palette.detail}
+            color={status === 'read' ? 'readMark' : palette.detail}
           />
         )}
       </Row>

@@ -65,6 +65,7 @@ export function getNotificationRoute(
     case 'wallet_adjusted':
       return {name: 'CustomerTabs', params: {screen: 'Wallet'}};
     case 'request_nearby':
+      return {name: 'Quote', params: {orderId: payload.orderId}};
     case 'approval_changed':
       return {name: 'DriverTabs', params: {screen: 'Requests'}};
     default: {

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import type {ScreenProps} from '@/shared/navigation/routes';
 import {Button} from '@/shared/ui/Button';
+import {DiscardGuard} from '@/shared/ui/DiscardGuard';
 import {FormTextField} from '@/shared/ui/FormFields';
 import {ErrorNotice} from '@/shared/ui/Notice';
 import {Screen, ScrollContent} from '@/shared/ui/Screen';
@@ -14,8 +15,15 @@ export function NewTicketScreen({
   route,
 }: ScreenProps<'NewTicket'>): ReactElement {
   const {t} = useTranslation();
-  const {form, orderId, setOrderId, submitTicket, isLoading, error} =
-    useNewTicket(route.params);
+  const {
+    form,
+    orderId,
+    setOrderId,
+    hasUnsentText,
+    submitTicket,
+    isLoading,
+    error,
+  } = useNewTicket(route.params);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function openPicker(): void {
@@ -71,6 +79,7 @@ export function NewTicketScreen({
           onClose={() => setIsPickerOpen(false)}
         />
       )}
+      <DiscardGuard hasDraft={hasUnsentText} />
     </>
   );
 }

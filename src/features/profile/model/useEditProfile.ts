@@ -1,11 +1,11 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {object, string} from 'yup';
 import type {DomainError} from '@domain/errors';
 import {nameSchema} from '@domain/schemas/accounts';
 import type {User} from '@domain/user';
 import {useCurrentUser} from '@/entities/session/model/sessionStore';
 import {useSchemaForm, type SchemaForm} from '@/shared/lib/useSchemaForm';
-import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
+import {useCloseWhen} from '@/shared/navigation/useCloseWhen';
 import {useUserUpdate} from './useUserUpdate';
 
 /** `PhotoButtons` validates a photo when it is picked. */
@@ -23,18 +23,12 @@ interface EditProfileState {
 }
 
 export function useEditProfile(): EditProfileState {
-  const navigation = useAppNavigation();
   const {name, photoUrl} = useCurrentUser();
   const form = useSchemaForm(profileSchema, {name, photoUrl});
   const {saveChanges, error} = useUserUpdate();
   const [isSaved, setIsSaved] = useState(false);
 
-  // An effect, so that `hasUnsavedChanges` is already false when the screen closes.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
+  useCloseWhen(isSaved);
 
   return {
     form,

@@ -1,6 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {useDriverProfileStore} from '@/entities/driver/model/driverStore';
 import {ProfileScreen} from '@/features/profile/ui/ProfileScreen';
+import {useConnectionStore} from '@/shared/lib/connection';
 import {buildDriverSummary, buildUser} from '../../factories/models';
 import {getCurrentRoute, renderScreen} from '../renderScreen';
 
@@ -30,6 +31,14 @@ it('leads a driver to Support', async () => {
   await userEvent.press(screen.getByRole('button', {name: 'Support'}));
 
   expect(getCurrentRoute().name).toBe('Support');
+});
+
+it('disables the language switch while offline', () => {
+  useConnectionStore.setState({isDeviceConnected: false});
+
+  renderProfile('customer');
+
+  expect(screen.getByRole('radio', {name: 'العربية'})).toBeDisabled();
 });
 
 it.each(['customer', 'agent'])('has no Support row for role=%s', role => {

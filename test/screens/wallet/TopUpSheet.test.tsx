@@ -77,7 +77,7 @@ describe('typed amounts', () => {
 
     fireEvent.changeText(screen.getByLabelText('Amount'), '200');
 
-    expect(screen.getByLabelText('After top-up: 190 EGP')).toBeOnTheScreen();
+    expect(screen.getByText('Balance after top-up: 190 EGP')).toBeOnTheScreen();
   });
 });
 

@@ -10,7 +10,7 @@ import type {User} from '@domain/user';
 import {getDocumentRef} from '@/shared/api/collections';
 import type {FirebaseClient} from '@/shared/api/firebaseClient';
 import {convertFirestoreError, type Observer} from '@/shared/api/subscriptions';
-import {useConnectionStore} from '@/shared/lib/connection';
+import {reportFirestoreReachability} from '@/shared/lib/connection';
 import type {Unsubscribe} from '@/shared/services/deviceServices';
 
 export type UserChanges = Partial<Pick<User, 'name' | 'photoUrl' | 'language'>>;
@@ -31,9 +31,7 @@ export function subscribeToOwnUser(
     reference,
     {includeMetadataChanges: true},
     snapshot => {
-      useConnectionStore.setState({
-        isFirestoreReachable: !snapshot.metadata.fromCache,
-      });
+      reportFirestoreReachability(!snapshot.metadata.fromCache);
       if (!snapshot.metadata.fromCache) {
         onData(snapshot.data() ?? null);
       }
@@ -42,7 +40,7 @@ export function subscribeToOwnUser(
   );
   return () => {
     unsubscribe();
-    useConnectionStore.setState({isFirestoreReachable: true});
+    reportFirestoreReachability(true);
   };
 }
 

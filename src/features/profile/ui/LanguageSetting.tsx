@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LANGUAGES} from '@domain/user';
 import {useLanguage} from '@/shared/i18n/useLanguage';
+import {useIsOffline} from '@/shared/lib/connection';
 import {IconTile} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
 import {ErrorNotice} from '@/shared/ui/Notice';
@@ -13,6 +14,7 @@ import {useUserUpdate} from '../model/useUserUpdate';
 export function LanguageSetting(): ReactElement {
   const {t} = useTranslation();
   const currentLanguage = useLanguage();
+  const isOffline = useIsOffline();
   const {saveChanges, error} = useUserUpdate();
 
   return (
@@ -25,6 +27,7 @@ export function LanguageSetting(): ReactElement {
             label={t('profile.language')}
             options={LANGUAGES}
             value={currentLanguage}
+            isDisabled={isOffline}
             getOptionLabel={language => t(`profile.languageName.${language}`)}
             onChange={language => saveChanges({language})}
           />

@@ -12,7 +12,7 @@ import {Wordmark} from '@/shared/ui/Wordmark';
 const PREFERRED_HEIGHT = 290;
 const MIN_HEIGHT_FOR_TILES = 270;
 const MIN_HEIGHT_FOR_TAGLINE = 180;
-const MIN_HEIGHT_FOR_WORDMARK = 60;
+const MIN_HEIGHT_FOR_WORDMARK = 48;
 
 /** Gives up its height to the form when the keyboard opens, and drops the parts that no longer fit. */
 export function BrandPanel(): ReactElement {
@@ -27,7 +27,7 @@ export function BrandPanel(): ReactElement {
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
       style={styles.panel}>
       {height >= MIN_HEIGHT_FOR_WORDMARK && (
-        <Wordmark fontSize={hasTagline ? 72 : 36} />
+        <Wordmark fontSize={hasTagline ? 72 : 28} />
       )}
       {hasTagline && (
         <>

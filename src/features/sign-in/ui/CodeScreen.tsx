@@ -43,7 +43,7 @@ export function CodeScreen({
             </Text>
           </Column>
           <Button
-            variant="secondary"
+            variant="text"
             isCompact
             label={t('signIn.changeNumber')}
             onPress={navigation.goBack}

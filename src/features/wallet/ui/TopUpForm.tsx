@@ -5,14 +5,13 @@ import {useTranslation} from 'react-i18next';
 import {formatAmountInput, parseAmount} from '@domain/input/amount';
 import {MAX_AMOUNT, MIN_TOP_UP_AMOUNT, PIASTRES_PER_EGP} from '@domain/limits';
 import {topUpAmountSchema} from '@domain/schemas/money';
-import {calculateDebt} from '@domain/wallet';
+import {calculateDebt, type WalletBalance} from '@domain/wallet';
 import {useOwnWallet} from '@/entities/wallet/model/walletHooks';
 import {formatEgp, formatPounds} from '@/shared/i18n/format';
-import {AmountSummary} from '@/shared/ui/Amount';
+import {i18n} from '@/shared/i18n/i18n';
 import {Button} from '@/shared/ui/Button';
-import {Inset} from '@/shared/ui/Card';
 import {FormAmountField} from '@/shared/ui/FormFields';
-import {ErrorNotice, Notice} from '@/shared/ui/Notice';
+import {ErrorNotice} from '@/shared/ui/Notice';
 import {SegmentedControl} from '@/shared/ui/SegmentedControl';
 import {SheetHeader} from '@/shared/ui/Sheet';
 import type {TopUpState} from '../model/useTopUp';
@@ -21,13 +20,28 @@ const PRESET_AMOUNTS = [50, 100, 200, 500].map(
   pounds => pounds * PIASTRES_PER_EGP,
 );
 
+function formatWalletSummary(wallet: WalletBalance): string {
+  const debt = calculateDebt(wallet);
+  return debt > 0
+    ? i18n.t('wallet.debtFirst', {amount: formatEgp(debt)})
+    : i18n.t('wallet.currentBalance', {amount: formatEgp(wallet.balance)});
+}
+
 export function TopUpForm({topUp}: {topUp: TopUpState}): ReactElement {
   const {t} = useTranslation();
   const wallet = useOwnWallet().data;
   const {control, setValue} = topUp.form;
   const {amount} = parseAmount(useWatch({control, name: 'amount'}));
   const validAmount = topUpAmountSchema.isValidSync(amount) ? amount : 0;
-  const debt = wallet ? calculateDebt(wallet) : 0;
+  const amountHint =
+    wallet && validAmount > 0
+      ? t('wallet.balanceAfter', {
+          amount: formatEgp(wallet.balance + validAmount),
+        })
+      : t('wallet.topUpRange', {
+          minAmount: formatPounds(MIN_TOP_UP_AMOUNT),
+          maxAmount: formatEgp(MAX_AMOUNT),
+        });
 
   return (
     <>
@@ -35,10 +49,7 @@ export function TopUpForm({topUp}: {topUp: TopUpState}): ReactElement {
         icon={Wallet}
         tone="accent"
         title={t('wallet.topUpTitle')}
-        subtitle={t('wallet.topUpRange', {
-          minAmount: formatPounds(MIN_TOP_UP_AMOUNT),
-          maxAmount: formatEgp(MAX_AMOUNT),
-        })}
+        subtitle={wallet && formatWalletSummary(wallet)}
       />
       <SegmentedControl
         label={t('wallet.presets')}
@@ -53,26 +64,8 @@ export function TopUpForm({topUp}: {topUp: TopUpState}): ReactElement {
         control={control}
         name="amount"
         label={t('wallet.amount')}
+        hint={amountHint}
       />
-      {debt > 0 && (
-        <Notice
-          tone="caution"
-          text={t('wallet.debtFirst', {amount: formatEgp(debt)})}
-        />
-      )}
-      {wallet && (
-        <Inset>
-          <AmountSummary
-            lines={[
-              {label: t('wallet.currentBalance'), amount: wallet.balance},
-            ]}
-            total={{
-              label: t('wallet.balanceAfter'),
-              amount: wallet.balance + validAmount,
-            }}
-          />
-        </Inset>
-      )}
       <ErrorNotice error={topUp.error} />
       <Button
         label={

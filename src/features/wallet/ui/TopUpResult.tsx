@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {formatEgp} from '@/shared/i18n/format';
+import {SPACING} from '@/shared/theme/tokens';
 import {Button} from '@/shared/ui/Button';
 import {StateIllustration} from '@/shared/ui/illustrations/StateIllustration';
 import {Column} from '@/shared/ui/Layout';
@@ -30,7 +32,7 @@ export function TopUpResult({
 
   return (
     <>
-      <Column gap="sm" align="center" aria-live="polite">
+      <Column gap="sm" align="center" aria-live="polite" style={styles.summary}>
         <StateIllustration name={ILLUSTRATIONS[status]} />
         <Heading variant="title" isCentered>
           {t(`wallet.result.${status}.title`, {amount: formatEgp(amount)})}
@@ -65,3 +67,7 @@ export function TopUpResult({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: {paddingVertical: SPACING.sm},
+});

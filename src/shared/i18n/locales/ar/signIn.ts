@@ -8,7 +8,7 @@ export const signIn: Translation<typeof english> = {
   phoneLabel: 'رقم الموبايل',
   sendCode: 'ابعت الكود',
   enterExistingCode: 'معايا كود',
-  offline: 'مفيش اتصال. تقدر تكمّل أول ما يرجع.',
+  offline: 'مفيش اتصال. رقمك محفوظ لحد ما يرجع.',
   codeTitle: 'اكتب الكود',
   codeSentTo: 'بعتناه في رسالة على',
   codeLabel: 'كود الدخول',

@@ -15,9 +15,9 @@ export const wallet: Translation<typeof english> = {
   topUpRange: 'أي مبلغ من {{minAmount}} لحد {{maxAmount}}',
   presets: 'مبالغ جاهزة',
   amount: 'المبلغ',
-  debtFirst: 'عليك {{amount}} هتتخصم من الشحن ده.',
-  currentBalance: 'رصيدك دلوقتي',
-  balanceAfter: 'بعد الشحن',
+  debtFirst: 'عليك {{amount}} هتتخصم من الشحن ده',
+  currentBalance: 'رصيدك دلوقتي {{amount}}',
+  balanceAfter: 'رصيدك بعد الشحن: {{amount}}',
   checkAgain: 'راجع تاني',
   stillPending: 'لسه موصلناش رد على الدفع. راجع تاني بعد شوية.',
   result: {

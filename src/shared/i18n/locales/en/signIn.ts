@@ -5,7 +5,7 @@ export const signIn = {
   phoneLabel: 'Mobile number',
   sendCode: 'Send code',
   enterExistingCode: 'I already have a code',
-  offline: 'No connection. You can carry on once it’s back.',
+  offline: 'No connection. We’ve kept your number.',
   codeTitle: 'Enter the code',
   codeSentTo: 'We texted it to',
   codeLabel: 'Sign-in code',

@@ -12,9 +12,9 @@ export const wallet = {
   topUpRange: 'Any amount from {{minAmount}} to {{maxAmount}}',
   presets: 'Quick amounts',
   amount: 'Amount',
-  debtFirst: 'The {{amount}} you owe comes out of this top-up.',
-  currentBalance: 'Balance now',
-  balanceAfter: 'After top-up',
+  debtFirst: 'The {{amount}} you owe comes out of it first',
+  currentBalance: 'Your balance is {{amount}}',
+  balanceAfter: 'Balance after top-up: {{amount}}',
   checkAgain: 'Check again',
   stillPending:
     'Still no answer on this payment. Check again in a little while.',
@@ -25,11 +25,11 @@ export const wallet = {
     },
     failed: {
       title: 'The payment failed',
-      body: 'You weren’t charged, and your balance hasn’t changed.',
+      body: 'You weren’t charged. Your balance is the same.',
     },
     cancelled: {
       title: 'Top-up cancelled',
-      body: 'You weren’t charged, and your balance hasn’t changed.',
+      body: 'You weren’t charged. Your balance is the same.',
     },
     pending: {
       title: 'Waiting for the payment',

@@ -1,4 +1,38 @@
 import type {stopEditor as english} from '../en/stopEditor';
 import type {Translation} from '../translation';
 
-export const stopEditor: Translation<typeof english> = {};
+export const stopEditor: Translation<typeof english> = {
+  search: 'دوّر على مكان',
+  searchPlaceholder: 'شارع، منطقة أو مكان معروف',
+  clearSearch: 'امسح البحث',
+  noResultsTitle: 'مفيش مكان بالاسم ده',
+  noResultsBody: 'جرّب مكان معروف قريب منه، أو حط الدبوس على الخريطة بنفسك.',
+  recentPlaces: 'آخر الأماكن',
+  chooseOnMap: 'اختار من الخريطة',
+  myLocation: 'مكاني الحالي',
+  locationHint: {
+    undetermined: 'هنطلب إذنك الأول.',
+    denied: 'الموقع مقفول. دوس عشان تفتح الإعدادات.',
+    locating: 'بنحدد مكانك…',
+    unavailable: 'مش عارفين نحدد مكانك. اتأكد إن الموقع شغال.',
+    outside: 'إنت برّه حدود خريطتنا.',
+  },
+  placeAddress: '{{name}}، {{district}}',
+  nearAddress: 'قريب من {{address}}',
+  pinAddress: 'مكان الدبوس على الخريطة',
+  pinHint: 'حرّك الخريطة عشان تظبط الدبوس',
+  pinOutside: 'المكان ده برّه حدود خريطتنا. ارجع تاني أو دوّر على مكان.',
+  address: 'العنوان',
+  contact: 'الكابتن يكلّم مين هنا؟',
+  contactType: {self: 'أنا', other: 'حد تاني'},
+  contactName: 'الاسم',
+  contactPhone: 'رقم التليفون',
+  note: 'ملاحظة للكابتن (اختياري)',
+  notePlaceholder: 'العمارة، الدور، الشقة',
+  kind: 'نوع المحطة',
+  sequence: 'محطة {{seq}} من {{stopCount}}',
+  moveUp: 'قدّم المحطة',
+  moveDown: 'أخّر المحطة',
+  remove: 'امسح المحطة',
+  save: 'احفظ المحطة',
+};

@@ -1,0 +1,40 @@
+import {useEffect, useState} from 'react';
+import type {InferType} from 'yup';
+import type {DomainError} from '@domain/errors';
+import {useCallable, useIdempotencyKey} from '@/shared/api/useCallable';
+import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
+import {createOrderInput, type RequestSchema} from './requestSchema';
+
+export interface RequestSubmission {
+  submitRequest: (values: InferType<RequestSchema>) => Promise<void>;
+  isLoading: boolean;
+  isCreated: boolean;
+  error: DomainError | null;
+}
+
+export function useSubmitRequest(): RequestSubmission {
+  const navigation = useAppNavigation();
+  const {call, isLoading, error} = useCallable('createOrder');
+  const {idempotencyKey, renewIdempotencyKey} = useIdempotencyKey();
+  const [orderId, setOrderId] = useState<string | null>(null);
+
+  // In an effect, so that the discard guard sees `isCreated` before the route is replaced.
+  useEffect(() => {
+    if (orderId !== null) {
+      navigation.replace('Offers', {orderId});
+    }
+  }, [orderId, navigation]);
+
+  async function submitRequest(
+    values: InferType<RequestSchema>,
+  ): Promise<void> {
+    const outcome = await call(createOrderInput(values, idempotencyKey));
+    if (outcome.isSuccess) {
+      setOrderId(outcome.result.orderId);
+    } else if (outcome.error?.errorCode === 'IDEMPOTENCY_KEY_CONFLICT') {
+      renewIdempotencyKey();
+    }
+  }
+
+  return {submitRequest, isLoading, isCreated: orderId !== null, error};
+}

@@ -1,0 +1,79 @@
+import Search from 'lucide-react-native/icons/search';
+import {useState, type ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {formatStopKind} from '@/entities/order/model/orderText';
+import {Button} from '@/shared/ui/Button';
+import {DiscardGuard} from '@/shared/ui/DiscardGuard';
+import {IconButton} from '@/shared/ui/IconButton';
+import {Screen, ScrollContent} from '@/shared/ui/Screen';
+import type {RequestScreenProps} from '../model/requestRoutes';
+import {usePinPicker} from '../model/usePinPicker';
+import {useStopEditor} from '../model/useStopEditor';
+import {PinMap} from './PinMap';
+import {PlaceSearch} from './PlaceSearch';
+import {StopFields} from './StopFields';
+import {StopSequenceCard} from './StopSequenceCard';
+
+export function StopEditorScreen({
+  route,
+}: RequestScreenProps<'StopEditor'>): ReactElement {
+  const {t} = useTranslation();
+  const editor = useStopEditor(route.params);
+  const picker = usePinPicker(editor.form);
+  const {control} = editor.form;
+  const [kind, index] = useWatch({control, name: ['kind', 'index']});
+  const [isSearching, setIsSearching] = useState(!editor.isExistingStop);
+  const title = formatStopKind(kind, editor.serviceType);
+
+  return (
+    <>
+      {isSearching ? (
+        <PlaceSearch
+          title={title}
+          pinPosition={picker.position}
+          onSelect={(position, address) => {
+            picker.selectPosition(position, address);
+            setIsSearching(false);
+          }}
+        />
+      ) : (
+        <Screen
+          title={title}
+          headerAction={
+            <IconButton
+              variant="onHeader"
+              icon={Search}
+              label={t('stopEditor.search')}
+              onPress={() => setIsSearching(true)}
+            />
+          }
+          footer={
+            <Button
+              label={t('stopEditor.save')}
+              isDisabled={picker.isOutsideMap}
+              onPress={editor.saveStop}
+            />
+          }>
+          <View style={styles.map}>
+            <PinMap picker={picker} kind={kind} seq={index + 1} />
+          </View>
+          <View style={styles.fields}>
+            <ScrollContent>
+              <StopFields control={control} />
+              {editor.isExistingStop && <StopSequenceCard editor={editor} />}
+            </ScrollContent>
+          </View>
+        </Screen>
+      )}
+      <DiscardGuard hasDraft={editor.hasDraft} />
+    </>
+  );
+}
+
+// The map has no base height, so an open keyboard shrinks it before the fields.
+const styles = StyleSheet.create({
+  map: {flex: 2, overflow: 'hidden'},
+  fields: {flexGrow: 1, flexShrink: 1, flexBasis: 180},
+});

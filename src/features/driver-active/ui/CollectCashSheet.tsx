@@ -3,17 +3,20 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getNextDriverAction} from '@domain/orderStatus';
 import {formatEgp} from '@/shared/i18n/format';
+import type {ScreenProps} from '@/shared/navigation/routes';
 import {Amount} from '@/shared/ui/Amount';
 import {Button} from '@/shared/ui/Button';
 import {Inset} from '@/shared/ui/Card';
 import {Sheet, SheetHeader} from '@/shared/ui/Sheet';
 import {Caption} from '@/shared/ui/Text';
-import {useOrderSheet} from '../model/useOrderSheet';
+import {useSheetOrder} from '../model/useSheetOrder';
 import {AdvanceButton} from './AdvanceButton';
 
-export function CollectCashSheet(): ReactElement | null {
+export function CollectCashSheet({
+  navigation,
+}: ScreenProps<'CollectCash'>): ReactElement | null {
   const {t} = useTranslation();
-  const {order, closeSheet} = useOrderSheet(
+  const order = useSheetOrder(
     activeOrder => getNextDriverAction(activeOrder) === 'delivered',
   );
 
@@ -21,7 +24,7 @@ export function CollectCashSheet(): ReactElement | null {
     return null;
   }
   return (
-    <Sheet onClose={closeSheet}>
+    <Sheet onClose={navigation.goBack}>
       <SheetHeader
         icon={Banknote}
         tone="positive"
@@ -50,7 +53,7 @@ export function CollectCashSheet(): ReactElement | null {
       <Button
         variant="secondary"
         label={t('driver.notYet')}
-        onPress={closeSheet}
+        onPress={navigation.goBack}
       />
     </Sheet>
   );

@@ -6,10 +6,11 @@ import {CANCELLATION_FEE} from '@domain/limits';
 import {getNextDriverAction} from '@domain/orderStatus';
 import {useDistanceMeters} from '@/entities/position/model/distance';
 import {formatDistance, formatEgp} from '@/shared/i18n/format';
+import type {ScreenProps} from '@/shared/navigation/routes';
 import {Button} from '@/shared/ui/Button';
 import {Sheet, SheetHeader} from '@/shared/ui/Sheet';
 import {Text} from '@/shared/ui/Text';
-import {useOrderSheet} from '../model/useOrderSheet';
+import {useSheetOrder} from '../model/useSheetOrder';
 import {AdvanceButton} from './AdvanceButton';
 
 function ArrivalHeader({pickup}: {pickup: Coordinates}): ReactElement {
@@ -32,9 +33,11 @@ function ArrivalHeader({pickup}: {pickup: Coordinates}): ReactElement {
   );
 }
 
-export function ConfirmArrivalSheet(): ReactElement | null {
+export function ConfirmArrivalSheet({
+  navigation,
+}: ScreenProps<'ConfirmArrival'>): ReactElement | null {
   const {t} = useTranslation();
-  const {order, closeSheet} = useOrderSheet(
+  const order = useSheetOrder(
     activeOrder => getNextDriverAction(activeOrder) === 'arrived',
   );
 
@@ -42,7 +45,7 @@ export function ConfirmArrivalSheet(): ReactElement | null {
     return null;
   }
   return (
-    <Sheet onClose={closeSheet}>
+    <Sheet onClose={navigation.goBack}>
       <ArrivalHeader pickup={order.pickup} />
       <Text color="textSecondary">
         {t('driver.arrival.body', {fee: formatEgp(CANCELLATION_FEE)})}
@@ -55,7 +58,7 @@ export function ConfirmArrivalSheet(): ReactElement | null {
       <Button
         variant="secondary"
         label={t('driver.notYet')}
-        onPress={closeSheet}
+        onPress={navigation.goBack}
       />
     </Sheet>
   );

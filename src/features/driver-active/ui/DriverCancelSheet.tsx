@@ -8,19 +8,20 @@ import {
 import type {Order} from '@domain/order';
 import {formatCancelReason} from '@/entities/order/model/orderText';
 import {useCallable} from '@/shared/api/useCallable';
-import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
+import type {ScreenProps} from '@/shared/navigation/routes';
 import {Button} from '@/shared/ui/Button';
 import {ChipGroup} from '@/shared/ui/ChipGroup';
 import {ErrorNotice} from '@/shared/ui/Notice';
 import {Sheet, SheetHeader} from '@/shared/ui/Sheet';
 import {Text} from '@/shared/ui/Text';
 import {canDriverCancel} from '../model/orderSteps';
-import {useOrderSheet} from '../model/useOrderSheet';
+import {useSheetOrder} from '../model/useSheetOrder';
 
-export function DriverCancelSheet(): ReactElement | null {
+export function DriverCancelSheet({
+  navigation,
+}: ScreenProps<'DriverCancel'>): ReactElement | null {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
-  const {order, closeSheet} = useOrderSheet(canDriverCancel);
+  const order = useSheetOrder(canDriverCancel);
   const {call, isLoading, error} = useCallable('cancelOrder');
   const [reason, setReason] = useState<CancelReasonCode>();
 
@@ -39,7 +40,7 @@ export function DriverCancelSheet(): ReactElement | null {
     return null;
   }
   return (
-    <Sheet onClose={closeSheet} isLocked={isLoading}>
+    <Sheet onClose={navigation.goBack} isLocked={isLoading}>
       <SheetHeader
         icon={CircleX}
         tone="accent"
@@ -66,7 +67,7 @@ export function DriverCancelSheet(): ReactElement | null {
         variant="secondary"
         isDisabled={isLoading}
         label={t('driver.cancel.keep')}
-        onPress={closeSheet}
+        onPress={navigation.goBack}
       />
     </Sheet>
   );

@@ -8,7 +8,7 @@ import {getServerNowMs} from '@/shared/lib/serverClock';
 
 const MAX_NOTICE_AGE_MS = HOUR_MS;
 
-/** The oldest recently rejected offer that the driver has not dismissed. */
+/** The offer rejected last, while it is recent and the driver has not dismissed it. */
 export function useLostOffer(): Offer | undefined {
   const acknowledgedAt = useAcknowledgementStore(
     state => state.offerAcknowledgedAt,
@@ -18,9 +18,7 @@ export function useLostOffer(): Offer | undefined {
       acknowledgedAt,
       getServerNowMs() - MAX_NOTICE_AGE_MS,
     );
-    return rejectedOffers
-      .filter(offer => (offer.closedAt ?? 0) > cutoffMs)
-      .at(-1);
+    return rejectedOffers.find(offer => (offer.closedAt ?? 0) > cutoffMs);
   });
 }
 

@@ -1,0 +1,52 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {useDriverProfileStore} from '@/entities/driver/model/driverStore';
+import {useDriverOfferStore} from '@/entities/offer/model/driverOfferStore';
+import {usePositionStore} from '@/entities/position/model/positionStore';
+import {useRequestStore} from '@/features/driver-requests/model/requestStore';
+import type {PermissionStatus} from '@/shared/services/deviceServices';
+import {
+  buildOwnDriverProfile,
+  PICKUP_POSITION,
+} from '../factories/driverModels';
+import {buildUser} from '../factories/models';
+import {renderScreen} from './renderScreen';
+
+/** `renderScreen` for an online driver who is parked at the pickup. */
+export function renderDriverScreen(
+  Component,
+  {
+    profile = {},
+    permission = 'granted' as PermissionStatus,
+    position = permission === 'granted' ? PICKUP_POSITION : null,
+    requests = undefined,
+    pendingOffers = [],
+    rejectedOffers = [],
+    ...options
+  } = {},
+) {
+  useDriverProfileStore.setState({data: buildOwnDriverProfile(profile)});
+  usePositionStore.setState({permission, position, isUnavailable: false});
+  useRequestStore.setState({data: requests, error: null});
+  useDriverOfferStore.setState({pendingOffers, rejectedOffers});
+  return renderScreen(Component, {
+    user: buildUser({id: 'driver-1', role: 'driver'}),
+    ...options,
+  });
+}
+
+export function emitPosition(position) {
+  return act(async () =>
+    usePositionStore.setState({position, isUnavailable: position === null}),
+  );
+}
+
+export function emitProfile(profile) {
+  return act(async () =>
+    useDriverProfileStore.setState({data: buildOwnDriverProfile(profile)}),
+  );
+}
+
+/** Presses a button and waits for the promises that the press resolves. */
+export function pressButton(name) {
+  return act(async () => fireEvent.press(screen.getByRole('button', {name})));
+}

@@ -11,7 +11,7 @@ interface Backend {
   reconnectFirestore: () => Promise<void>;
 }
 
-interface ServerMonitor {
+export interface ServerMonitor {
   checkServer: () => Promise<void>;
   stopMonitor: () => void;
 }

@@ -3,11 +3,11 @@ import {
   enableNetwork,
   type Firestore,
 } from 'firebase/firestore';
-import {useEffect} from 'react';
-import {AppState} from 'react-native';
+import {useEffect, useRef} from 'react';
 import {useConnectionStore} from '@/shared/lib/connection';
+import {useAppResume} from '@/shared/lib/useAppResume';
 import {useServices} from '@/shared/services/ServicesContext';
-import {startServerMonitor} from './serverMonitor';
+import {startServerMonitor, type ServerMonitor} from './serverMonitor';
 
 /** Firestore backs off for up to a minute after an outage. Restarting its network reconnects at once. */
 async function reconnectFirestore(firestore: Firestore): Promise<void> {
@@ -17,6 +17,9 @@ async function reconnectFirestore(firestore: Firestore): Promise<void> {
 
 export function useConnectionMonitor(): void {
   const {firebase, connectivity} = useServices();
+  const monitorRef = useRef<ServerMonitor>(null);
+
+  useAppResume(() => monitorRef.current?.checkServer());
 
   useEffect(
     () =>
@@ -27,18 +30,11 @@ export function useConnectionMonitor(): void {
   );
 
   useEffect(() => {
-    const {checkServer, stopMonitor} = startServerMonitor({
+    const monitor = startServerMonitor({
       fetchServerTime: () => firebase.callFunction('getServerTime', {}),
       reconnectFirestore: () => reconnectFirestore(firebase.firestore),
     });
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        checkServer();
-      }
-    });
-    return () => {
-      subscription.remove();
-      stopMonitor();
-    };
+    monitorRef.current = monitor;
+    return monitor.stopMonitor;
   }, [firebase]);
 }

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {MAX_MESSAGE_LENGTH} from '@domain/limits';
 import {messageTextSchema} from '@domain/schemas/conversations';
+import {detectTextDirection} from '../lib/textDirection';
 import {SIZE, SPACING} from '../theme/tokens';
 import {useColors} from '../theme/useColors';
 import {IconButton} from './IconButton';
@@ -46,7 +47,11 @@ export function MessageComposer({
           placeholder={t('chat.message')}
           value={value}
           onChangeText={onChangeText}
-          style={[styles.input, {borderColor: colors.outline}]}
+          style={[
+            styles.input,
+            {borderColor: colors.outline},
+            text !== '' && styles[detectTextDirection(text)],
+          ]}
         />
         {isSending ? (
           <ActivityIndicator
@@ -79,5 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: SIZE.touchTarget / 2,
     textAlignVertical: 'center',
   },
+  ltr: {textAlign: 'left', writingDirection: 'ltr'},
+  rtl: {textAlign: 'right', writingDirection: 'rtl'},
   spinner: {width: SIZE.touchTarget, height: SIZE.touchTarget},
 });

@@ -4,7 +4,7 @@ import {useCurrentUser} from '@/entities/session/model/sessionStore';
 import {createTicketMessagesQuery} from '@/entities/ticket/api/ticketQueries';
 import {useFirestore} from '@/shared/api/collections';
 import {usePagedQuery, type PagedData} from '@/shared/api/liveData';
-import {formatFirstName} from '@/shared/i18n/format';
+import {formatName} from '@/shared/i18n/format';
 import type {DisplayMessage} from '@/shared/ui/MessageBubble';
 
 /** The ticket's thread, oldest first. For an agent, every agent's reply is on the own side. */
@@ -14,7 +14,7 @@ export function useTicketMessages(ticket: Ticket): PagedData<DisplayMessage> {
   const {role} = useCurrentUser();
   const source = usePagedQuery(createTicketMessagesQuery(firestore, ticket.id));
   const otherPartyName =
-    role === 'agent' ? formatFirstName(ticket.userName) : t('support.teamName');
+    role === 'agent' ? formatName(ticket.userName) : t('support.teamName');
 
   function convertMessage({
     id,

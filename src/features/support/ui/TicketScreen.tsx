@@ -1,4 +1,3 @@
-import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
@@ -7,9 +6,9 @@ import {useCurrentUser} from '@/entities/session/model/sessionStore';
 import {getTicketRef} from '@/entities/ticket/api/ticketQueries';
 import {useFirestore} from '@/shared/api/collections';
 import {useLiveDocument} from '@/shared/api/liveData';
-import {formatName, joinDetails} from '@/shared/i18n/format';
+import {formatFirstName, joinDetails} from '@/shared/i18n/format';
 import type {ScreenProps} from '@/shared/navigation/routes';
-import {IconButton} from '@/shared/ui/IconButton';
+import {HeaderTextButton} from '@/shared/ui/HeaderTextButton';
 import {LiveContent} from '@/shared/ui/LiveContent';
 import {MessageList} from '@/shared/ui/MessageList';
 import {MessageSkeleton} from '@/shared/ui/MessageSkeleton';
@@ -47,7 +46,7 @@ export function TicketScreen({route}: ScreenProps<'Ticket'>): ReactElement {
     ticket && role === 'agent'
       ? joinDetails(
           t(`common.role.${ticket.userRole}`),
-          formatName(ticket.userName),
+          formatFirstName(ticket.userName),
         )
       : t('support.ticket');
 
@@ -62,9 +61,7 @@ export function TicketScreen({route}: ScreenProps<'Ticket'>): ReactElement {
         title={title}
         headerAction={
           canClose && (
-            <IconButton
-              variant="onHeader"
-              icon={CircleCheckBig}
+            <HeaderTextButton
               label={t('support.close.action')}
               onPress={openCloseSheet}
             />

@@ -35,12 +35,13 @@ function EmptyScreen() {
 }
 
 /**
- * Renders `Component` as the route `Subject`, above an empty route `Previous`.
+ * Renders `Component` as the route `routeName`, above an empty route `Previous`.
  * `otherRoutes` names the empty routes that the test expects it to navigate to.
  */
 export function renderScreen(
   Component,
   {
+    routeName = 'Subject',
     params = undefined,
     user = buildUser(),
     orders = [],
@@ -61,10 +62,10 @@ export function renderScreen(
         <NavigationContainer
           ref={navigationRef}
           initialState={{
-            routes: [{name: 'Previous'}, {name: 'Subject', params}],
+            routes: [{name: 'Previous'}, {name: routeName, params}],
           }}>
           <Stack.Navigator screenOptions={STACK_OPTIONS}>
-            <Stack.Screen name="Subject" component={Component} />
+            <Stack.Screen name={routeName} component={Component} />
             {['Previous', ...otherRoutes].map(name => (
               <Stack.Screen key={name} name={name} component={EmptyScreen} />
             ))}

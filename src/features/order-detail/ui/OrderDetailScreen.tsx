@@ -22,9 +22,8 @@ function OrderDetail({order}: {order: Order}): ReactElement {
   const {t} = useTranslation();
   const contacts = useOrderContacts(order.id);
   const outcomeText = formatOutcome(order);
-  const wasEverAccepted = order.statusHistory.some(
-    change => change.status === 'assigned',
-  );
+  const wasEverAccepted =
+    order.acceptedOfferId !== null || order.cancelledDriverIds.length > 0;
 
   return (
     <Screen

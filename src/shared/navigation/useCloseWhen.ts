@@ -8,7 +8,8 @@ export function useCloseWhen(shouldClose: boolean): void {
   const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (shouldClose && isFocused) {
+    // Another effect of the same commit may already have removed the route.
+    if (shouldClose && isFocused && navigation.isFocused()) {
       navigation.goBack();
     }
   }, [shouldClose, isFocused, navigation]);

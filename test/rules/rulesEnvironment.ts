@@ -10,12 +10,13 @@ import {
   writeBatch,
   type DocumentData,
   type Firestore,
+  type FirestoreError,
 } from 'firebase/firestore';
 import {EMULATOR_PORTS, LOOPBACK_HOST} from '../../dev/emulatorConfig';
 import {CALLERS, DOCUMENTS, ROLES_BY_USER_ID, type Caller} from './rulesData';
 
 let environment: RulesTestEnvironment;
-const clients = new Map<Caller, Firestore>();
+const clients: Partial<Record<Caller, Firestore>> = {};
 
 export async function writeDocuments(documents: Record<string, DocumentData>) {
   await environment.withSecurityRulesDisabled(async context => {
@@ -53,18 +54,20 @@ export function setUpRulesEnvironment() {
   afterAll(() => environment.cleanup());
 }
 
+function createClient(caller: Caller) {
+  const context =
+    caller === 'signedOut'
+      ? environment.unauthenticatedContext()
+      : environment.authenticatedContext(
+          caller,
+          caller === 'withoutAccount' ? {} : {role: ROLES_BY_USER_ID[caller]},
+        );
+  // The modular functions accept the compat instance that the context returns.
+  return context.firestore() as unknown as Firestore;
+}
+
 export function getClient(caller: Caller) {
-  if (!clients.has(caller)) {
-    const context =
-      caller === 'signedOut'
-        ? environment.unauthenticatedContext()
-        : environment.authenticatedContext(caller, {
-            role: ROLES_BY_USER_ID[caller],
-          });
-    // The modular functions accept the compat instance that the context returns.
-    clients.set(caller, context.firestore() as unknown as Firestore);
-  }
-  return clients.get(caller);
+  return (clients[caller] ??= createClient(caller));
 }
 
 export function readDocument(caller: Caller, path: string) {
@@ -81,7 +84,7 @@ export async function findAllowedCallers(
       await operation(getClient(caller));
       allowedCallers.push(caller);
     } catch (error) {
-      if (error.code !== 'permission-denied') {
+      if ((error as FirestoreError).code !== 'permission-denied') {
         throw error;
       }
     }

@@ -67,7 +67,7 @@ export async function pressNotification(
     type,
   );
   await notificationHandle.evaluate(notification =>
-    window.previewControls.pressNotification(notification),
+    window.previewControls.pressNotification(notification!),
   );
 }
 

@@ -1,4 +1,5 @@
 import type {TFunction} from 'i18next';
+import type {Language} from '@domain/user';
 import {i18n} from '@/shared/i18n/i18n';
 import {SAMPLE_TEXT} from '../../../dev/data/sampleText';
 import {test as base} from '../../e2e/support/fixtures';
@@ -12,5 +13,5 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   t: async ({locale}, use) => use(await i18n.changeLanguage(locale)),
-  sample: ({locale}, use) => use(SAMPLE_TEXT[locale]),
+  sample: ({locale}, use) => use(SAMPLE_TEXT[locale as Language]),
 });

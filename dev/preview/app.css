@@ -22,6 +22,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* react-native-safe-area-context reads the insets from this element's padding. */
 body > [style*='safe-area-inset'] {
   padding: 44px 0 24px !important;

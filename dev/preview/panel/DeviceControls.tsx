@@ -18,6 +18,18 @@ interface Props {
   controls: PreviewControls;
 }
 
+async function sendTestNotification({
+  auth,
+  emitPush,
+}: PreviewControls): Promise<void> {
+  const token = await auth.currentUser?.getIdTokenResult();
+  emitPush(
+    token?.claims.role === 'driver'
+      ? {type: 'approval_changed', approved: true}
+      : {type: 'wallet_adjusted', amount: 2_500},
+  );
+}
+
 export function DeviceControls({controls}: Props): ReactElement {
   const {position, permissions, isAirplaneMode} = useStore(
     controls.deviceStore,
@@ -53,9 +65,7 @@ export function DeviceControls({controls}: Props): ReactElement {
       />
       <button
         className="row action"
-        onClick={() =>
-          controls.emitPush({type: 'wallet_adjusted', amount: 2_500})
-        }>
+        onClick={() => sendTestNotification(controls)}>
         Send a test notification
       </button>
     </section>

@@ -58,6 +58,7 @@ export function buildNewOrder(
     parcelSize = null,
     requestedWalletAmount = 0,
   } = input;
+  const hasItems = serviceType === 'purchase' || serviceType === 'delivery';
   return {
     ...identity,
     ...OPEN_ORDER_FIELDS,
@@ -70,7 +71,7 @@ export function buildNewOrder(
       lat,
       lng,
       address,
-      items: serviceType === 'purchase' ? items : [],
+      items: hasItems ? items : [],
       doneAt: null,
     })),
     goodsEstimate: serviceType === 'purchase' ? goodsEstimate : null,

@@ -99,6 +99,25 @@ describe('createOrder', () => {
     ).toEqual({photoUrl});
   });
 
+  it.each(['delivery', 'purchase'] as const)(
+    'keeps the items of a %s',
+    async serviceType => {
+      const stops = buildStops('pickup', 'dropoff');
+      stops[0].items = ['Keys'];
+
+      const order = await createOpenOrder(backend, {
+        serviceType,
+        stops,
+        goodsEstimate: 80_00,
+      });
+
+      expect((await readOrder(order)).stops).toMatchObject([
+        {items: ['Keys']},
+        {items: []},
+      ]);
+    },
+  );
+
   it('drops the fields of other services and payment modes', async () => {
     const order = await createOpenOrder(backend, {
       serviceType: 'ride',

@@ -1,6 +1,7 @@
 import '../disableMetadataDetection';
 import './muteDebugLogs';
 import {createFunctions} from '../../functions/src/createFunctions';
+import {benchmarkBaseline} from './benchmarkBaseline';
 import {fakeProviders} from './fakeProviders';
 
-module.exports = createFunctions(fakeProviders);
+module.exports = {...createFunctions(fakeProviders), benchmarkBaseline};

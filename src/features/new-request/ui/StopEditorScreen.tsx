@@ -1,3 +1,4 @@
+import {usePreventRemove} from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import {useState, type ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
@@ -16,6 +17,8 @@ import {PlaceSearch} from './PlaceSearch';
 import {StopFields} from './StopFields';
 import {StopSequenceCard} from './StopSequenceCard';
 
+type EditorMode = 'initialSearch' | 'map' | 'searchFromMap';
+
 export function StopEditorScreen({
   route,
 }: RequestScreenProps<'StopEditor'>): ReactElement {
@@ -24,18 +27,22 @@ export function StopEditorScreen({
   const picker = usePinPicker(editor.form);
   const {control} = editor.form;
   const [kind, index] = useWatch({control, name: ['kind', 'index']});
-  const [isSearching, setIsSearching] = useState(!editor.isExistingStop);
+  const [mode, setMode] = useState<EditorMode>(
+    editor.isExistingStop ? 'map' : 'initialSearch',
+  );
   const title = formatStopKind(kind, editor.serviceType);
+
+  usePreventRemove(mode === 'searchFromMap', () => setMode('map'));
 
   return (
     <>
-      {isSearching ? (
+      {mode !== 'map' ? (
         <PlaceSearch
           title={title}
           pinPosition={picker.position}
           onSelect={(position, address) => {
             picker.selectPosition(position, address);
-            setIsSearching(false);
+            setMode('map');
           }}
         />
       ) : (
@@ -46,7 +53,7 @@ export function StopEditorScreen({
               variant="onHeader"
               icon={Search}
               label={t('stopEditor.search')}
-              onPress={() => setIsSearching(true)}
+              onPress={() => setMode('searchFromMap')}
             />
           }
           footer={
@@ -67,7 +74,7 @@ export function StopEditorScreen({
           </View>
         </Screen>
       )}
-      <DiscardGuard hasDraft={editor.hasDraft} />
+      <DiscardGuard hasDraft={editor.hasDraft && mode === 'map'} />
     </>
   );
 }

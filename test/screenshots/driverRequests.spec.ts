@@ -83,10 +83,17 @@ test('driver requests and quotes', async ({openApp, t, sample}) => {
   const priceField = page.getByRole('textbox', {name: t('driver.quote.price')});
   const backButton = page.getByRole('button', {name: t('common.back')});
 
+  async function typePrice(text: string) {
+    // Unlike `fill`, a click waits until the sheet has stopped moving.
+    await priceField.click();
+    await priceField.fill(text);
+    await priceField.blur();
+  }
+
   await sendPriceButtons.first().click();
-  await priceField.fill('250');
+  await typePrice('250');
   await captureScreen(page, 'driver-quote');
-  await priceField.fill('50,001');
+  await typePrice('50,001');
   await page.getByRole('radio', {name: t('driver.quote.otherEta')}).click();
   await page.getByRole('button', {name: t('driver.quote.send')}).click();
   await captureScreen(page, 'driver-quote-invalid');
@@ -94,7 +101,7 @@ test('driver requests and quotes', async ({openApp, t, sample}) => {
 
   await sendPriceButtons.last().click();
   await captureScreen(page, 'driver-quote-purchase');
-  await priceField.fill('90');
+  await typePrice('90');
   await page.getByRole('button', {name: t('common.map.toggleDetails')}).click();
   await captureScreen(page, 'driver-quote-below-estimate');
   await createOffer(driver, purchase, {price: 22_500});

@@ -2,11 +2,13 @@ import {useBottomSheet} from '@gorhom/bottom-sheet';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Order} from '@domain/order';
-import {SPACING} from '@/shared/theme/tokens';
+import {SIZE, TYPOGRAPHY} from '@/shared/theme/tokens';
 import {Column, Row} from '@/shared/ui/Layout';
 import {Caption} from '@/shared/ui/Text';
 import {Touchable} from '@/shared/ui/Touchable';
 import {formatServiceDetails} from '../model/formatServiceDetails';
+
+const HIT_SLOP = (SIZE.touchTarget - TYPOGRAPHY.caption.lineHeight) / 2;
 
 /** One line of service details in a map's sheet. A press expands the sheet to the full details. */
 export function ServiceDetailsLink({
@@ -22,7 +24,7 @@ export function ServiceDetailsLink({
     return null;
   }
   return (
-    <Touchable hitSlop={SPACING.md} onPress={() => expand()}>
+    <Touchable hitSlop={HIT_SLOP} onPress={() => expand()}>
       <Row gap="sm">
         <Column isFlexible>
           <Caption color="textPrimary" numberOfLines={1}>

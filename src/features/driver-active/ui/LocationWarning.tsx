@@ -6,8 +6,8 @@ import {
   useLocationStatus,
 } from '@/entities/position/model/locationStatus';
 import {useLocationPermissionRequest} from '@/entities/position/model/positionStore';
-import {Button} from '@/shared/ui/Button';
 import {Notice} from '@/shared/ui/Notice';
+import {Touchable} from '@/shared/ui/Touchable';
 
 /** Tells a driver on an order that the customer cannot follow it. */
 export function LocationWarning(): ReactElement | null {
@@ -17,19 +17,13 @@ export function LocationWarning(): ReactElement | null {
 
   if (isPermissionMissing(status)) {
     return (
-      <>
+      <Touchable onPress={requestPermission}>
         <Notice
           tone="caution"
           icon={MapPinOff}
           text={t('driver.active.permissionMissing')}
         />
-        <Button
-          variant="tinted"
-          isCompact
-          label={t(`driver.location.action.${status}`)}
-          onPress={requestPermission}
-        />
-      </>
+      </Touchable>
     );
   }
   return status === 'unavailable' ? (

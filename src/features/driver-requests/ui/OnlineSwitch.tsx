@@ -39,7 +39,10 @@ export function OnlineSwitch({
       <Row
         style={[
           styles.track,
-          {backgroundColor: isOnline ? colors.online : colors.headerTrack},
+          {
+            backgroundColor:
+              isOnline && !isDisabled ? colors.online : colors.headerTrack,
+          },
         ]}>
         <Animated.View
           style={[

@@ -6,42 +6,41 @@ import type {Order} from '@domain/order';
 import {formatEgp} from '@/shared/i18n/format';
 import {Button} from '@/shared/ui/Button';
 import {ErrorNotice, Notice} from '@/shared/ui/Notice';
+import {useIsShortScreen} from '@/shared/ui/useIsShortScreen';
 import {useQuoteForm} from '../model/useQuoteForm';
 import {EtaField} from './EtaField';
 import {PriceField} from './PriceField';
 
-function PriceNotice({
-  price,
-  goodsEstimate,
-}: {
-  price: number | undefined;
-  goodsEstimate: number | null;
-}): ReactElement {
+export function QuoteForm({order}: {order: Order}): ReactElement {
   const {t} = useTranslation();
-  if (goodsEstimate === null) {
-    return <Notice text={t('driver.quote.finalPrice')} />;
-  }
-  const amount = formatEgp(goodsEstimate);
-  return price !== undefined && price < goodsEstimate ? (
+  const {control, price, sendOffer, isLoading, error} = useQuoteForm(order);
+  const {goodsEstimate} = order;
+  const amount = formatEgp(goodsEstimate ?? 0);
+  const isBelowEstimate =
+    price !== undefined && goodsEstimate !== null && price < goodsEstimate;
+  // On a short screen, a notice above the button pushes the button under the keyboard.
+  const isNoticeLast = useIsShortScreen() && !isBelowEstimate;
+  const notice = isBelowEstimate ? (
     <Notice
       tone="caution"
       icon={TriangleAlert}
       text={t('driver.quote.belowEstimate', {amount})}
     />
   ) : (
-    <Notice text={t('driver.quote.includesGoods', {amount})} />
+    <Notice
+      text={
+        goodsEstimate === null
+          ? t('driver.quote.finalPrice')
+          : t('driver.quote.includesGoods', {amount})
+      }
+    />
   );
-}
-
-export function QuoteForm({order}: {order: Order}): ReactElement {
-  const {t} = useTranslation();
-  const {control, price, sendOffer, isLoading, error} = useQuoteForm(order);
 
   return (
     <>
-      <PriceField control={control} baseAmount={order.goodsEstimate ?? 0} />
+      <PriceField control={control} baseAmount={goodsEstimate ?? 0} />
       <EtaField control={control} />
-      <PriceNotice price={price} goodsEstimate={order.goodsEstimate} />
+      {!isNoticeLast && notice}
       <ErrorNotice error={error} />
       <Button
         requiresConnection
@@ -53,6 +52,7 @@ export function QuoteForm({order}: {order: Order}): ReactElement {
         }
         onPress={sendOffer}
       />
+      {isNoticeLast && notice}
     </>
   );
 }

@@ -97,8 +97,7 @@ export const driver: Translation<typeof english> = {
     cashToCollect: 'الكاش المطلوب',
     noCash: 'مدفوع من المحفظة. مفيش كاش تحصّله.',
     price: 'سعرك',
-    permissionMissing:
-      'العميل مش شايف مكانك. اسمح بالموقع عشان بكام يشاركه حتى والشاشة مقفولة.',
+    permissionMissing: 'العميل مش شايف مكانك. دوس هنا واسمح بالموقع.',
     locationUnavailable:
       'العميل مش شايف مكانك. اتأكد إن الموقع شغّال على موبايلك.',
     action: {

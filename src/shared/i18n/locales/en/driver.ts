@@ -94,7 +94,7 @@ export const driver = {
     noCash: 'Paid by wallet. There’s no cash to collect.',
     price: 'Your price',
     permissionMissing:
-      'The customer can’t follow you. Allow location so that Bikam can share it, even with the screen off.',
+      'The customer can’t follow you. Tap here to allow location.',
     locationUnavailable:
       'The customer can’t follow you. Check that your phone’s location is on.',
     action: {

@@ -111,9 +111,8 @@ export function PagedList<Item extends {id: string}>({
               ) : null
             }
             onEndReached={source.loadMore}
-            maintainVisibleContentPosition={{
-              autoscrollToTopThreshold: SPACING.xxxl,
-            }}
+            // New items arrive at the top, where the default would keep them out of view.
+            maintainVisibleContentPosition={{disabled: true}}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           />

@@ -26,11 +26,21 @@ const workletsPlugin: Plugin = {
   },
 };
 
+/** `rnw` defines `global` as `window`, which the map's worker does not have. */
+const globalObjectPlugin: Plugin = {
+  name: 'global-object',
+  config: () => ({define: {global: 'globalThis'}}),
+};
+
 export default defineConfig({
   root: import.meta.dirname,
   publicDir: '../../map/generated',
   appType: 'mpa',
-  plugins: [rnw({exclude: PRECOMPILED_DEPENDENCIES}), workletsPlugin],
+  plugins: [
+    rnw({exclude: PRECOMPILED_DEPENDENCIES}),
+    globalObjectPlugin,
+    workletsPlugin,
+  ],
   resolve: {tsconfigPaths: true},
   optimizeDeps: {rolldownOptions: {plugins: [workletsPlugin]}},
   build: {

@@ -7,6 +7,9 @@ const SMALL_VIEWPORT = {width: 360, height: 640};
 const ENGLISH_LIGHT = {locale: 'en', colorScheme: 'light'} as const;
 const ARABIC_DARK = {locale: 'ar', colorScheme: 'dark'} as const;
 
+// Tests and the browser must agree on where a day starts.
+process.env.TZ = 'Africa/Cairo';
+
 const chromiumPath =
   process.env.CHROMIUM_PATH ??
   execFileSync('which', ['chromium'], {encoding: 'utf8'}).trim();
@@ -31,7 +34,7 @@ export default defineConfig({
   use: {
     baseURL: PREVIEW_URL,
     actionTimeout: 15_000,
-    timezoneId: 'Africa/Cairo',
+    timezoneId: process.env.TZ,
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: chromiumPath,

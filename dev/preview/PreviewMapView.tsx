@@ -29,7 +29,7 @@ import {MAX_ZOOM, MIN_ZOOM} from '@/shared/map/mapConstants';
 import {createMapStyle} from '@/shared/map/mapStyle';
 import {MeasuredView} from '@/shared/map/MeasuredView';
 import {useCameraUpdates} from '@/shared/map/useCameraUpdates';
-import {useGlidingPosition} from '@/shared/map/useGlidingPosition';
+import {useInterpolatedPosition} from '@/shared/map/useInterpolatedPosition';
 import type {MapMarker, MapViewProps} from '@/shared/services/mapView';
 import {useColors, useIsDarkTheme} from '@/shared/theme/useColors';
 
@@ -66,12 +66,12 @@ function usePreviewStyle(
   }, [labelLanguage, isDarkTheme, line, lineColor]);
 }
 
-function GlidingMarker({
+function AnimatedMarker({
   map,
   position,
   element,
 }: MapMarker & {map: MapLibreMap}): ReactElement {
-  const {lat, lng} = useGlidingPosition(position);
+  const {lat, lng} = useInterpolatedPosition(position);
   const [marker] = useState(() =>
     new Marker({
       element: document.createElement('div'),
@@ -175,7 +175,7 @@ function SizedMap({
       style={CONTAINER_STYLE}>
       {map &&
         markers.map(marker => (
-          <GlidingMarker key={marker.id} map={map} {...marker} />
+          <AnimatedMarker key={marker.id} map={map} {...marker} />
         ))}
     </div>
   );

@@ -23,7 +23,7 @@ import {MAX_ZOOM, MIN_ZOOM} from '@/shared/map/mapConstants';
 import {createMapStyle} from '@/shared/map/mapStyle';
 import {MeasuredView} from '@/shared/map/MeasuredView';
 import {useCameraUpdates} from '@/shared/map/useCameraUpdates';
-import {useGlidingPosition} from '@/shared/map/useGlidingPosition';
+import {useInterpolatedPosition} from '@/shared/map/useInterpolatedPosition';
 import type {MapMarker, MapViewProps} from '@/shared/services/mapView';
 import {useColors, useIsDarkTheme} from '@/shared/theme/useColors';
 
@@ -32,8 +32,8 @@ const ASSETS_URL = 'asset://map';
 
 type RegionEvent = NativeSyntheticEvent<ViewStateChangeEvent>;
 
-function GlidingMarker({id, position, element}: MapMarker): ReactElement {
-  const lngLat = toLngLat(useGlidingPosition(position));
+function AnimatedMarker({id, position, element}: MapMarker): ReactElement {
+  const lngLat = toLngLat(useInterpolatedPosition(position));
   return (
     <Marker id={id} lngLat={lngLat}>
       {element}
@@ -112,7 +112,7 @@ function SizedMap({
         <Layer {...createDottedLineLayer(colors.textPrimary)} />
       </GeoJSONSource>
       {markers.map(marker => (
-        <GlidingMarker key={marker.id} {...marker} />
+        <AnimatedMarker key={marker.id} {...marker} />
       ))}
     </MapLibreMap>
   );

@@ -39,9 +39,6 @@ export function createFakeServices(callFunction = createAsyncMock()) {
     MapView: FakeMapView,
     locationService: {
       ...createFakePermission(),
-      getCurrentPosition: jest
-        .fn()
-        .mockResolvedValue({lat: 30.0444, lng: 31.2357}),
       watchPosition: createSubscribeMock(),
       startBackgroundUpdates: createAsyncMock(),
       stopBackgroundUpdates: createAsyncMock(),

@@ -23,14 +23,22 @@ describe('on Android', () => {
     jest.replaceProperty(Platform, 'OS', 'android');
   });
 
-  it('treats approximate location as granted', async () => {
-    (requestMultiple as jest.Mock).mockResolvedValueOnce({
-      'android.permission.ACCESS_COARSE_LOCATION': 'granted',
-      'android.permission.ACCESS_FINE_LOCATION': 'denied',
-    });
+  it.each([
+    ['approximate', 'granted'],
+    ['precise', 'undetermined'],
+  ])(
+    'when the user allows approximate location, %s accuracy is %s',
+    async (accuracy, expectedStatus) => {
+      (requestMultiple as jest.Mock).mockResolvedValueOnce({
+        'android.permission.ACCESS_COARSE_LOCATION': 'granted',
+        'android.permission.ACCESS_FINE_LOCATION': 'denied',
+      });
 
-    expect(await createLocationService().requestPermission()).toBe('granted');
-  });
+      expect(await createLocationService().requestPermission(accuracy)).toBe(
+        expectedStatus,
+      );
+    },
+  );
 
   it('starts a foreground service of type location', async () => {
     await createLocationService().startBackgroundUpdates(TEXT);

@@ -19,14 +19,6 @@ export class FakeLocationService
     super('location');
   }
 
-  async getCurrentPosition(): Promise<Position> {
-    const position = selectPosition(deviceStore.getState());
-    if (!position) {
-      throw new Error('The device has no fix or no location permission');
-    }
-    return position;
-  }
-
   watchPosition(
     onPosition: (position: Position) => void,
     onUnavailable: () => void,

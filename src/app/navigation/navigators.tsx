@@ -31,7 +31,6 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: TYPOGRAPHY.small,
     tabBarAllowFontScaling: false,
-    tabBarBadgeStyle: {backgroundColor: colors.accent, color: colors.onAccent},
     tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
   };
 }

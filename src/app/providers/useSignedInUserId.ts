@@ -1,5 +1,5 @@
 import {onAuthStateChanged} from 'firebase/auth';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import type {KeyValueStorage} from '@/shared/services/deviceServices';
 import {useServices} from '@/shared/services/ServicesContext';
 import {USER_STORES} from './userStores';
@@ -31,6 +31,7 @@ export function useSignedInUserId(): string | null | undefined {
   const {firebase, storage} = useServices();
   const [authUserId, setAuthUserId] = useState<string | null>();
   const [loadedUserId, setLoadedUserId] = useState<string | null>();
+  const lastSwitchRef = useRef(Promise.resolve());
 
   useEffect(
     () =>
@@ -40,11 +41,22 @@ export function useSignedInUserId(): string | null | undefined {
     [firebase],
   );
 
+  // Firebase Auth reports only after a network request, which can hang for a minute. Saved data opens meanwhile.
+  useEffect(() => {
+    storage.getItem(STORED_USER_ID_KEY).then(storedUserId => {
+      if (storedUserId !== null) {
+        setAuthUserId(userId => (userId === undefined ? storedUserId : userId));
+      }
+    });
+  }, [storage]);
+
   useEffect(() => {
     if (authUserId !== undefined) {
-      switchUserStores(storage, authUserId).finally(() =>
-        setLoadedUserId(authUserId),
-      );
+      // One switch at a time, so that a slow load cannot restore data after it was cleared.
+      lastSwitchRef.current = lastSwitchRef.current
+        .then(() => switchUserStores(storage, authUserId))
+        .catch(console.warn)
+        .then(() => setLoadedUserId(authUserId));
     }
   }, [storage, authUserId]);
 

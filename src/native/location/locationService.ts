@@ -6,6 +6,7 @@ import {
   requestMultiple,
 } from 'react-native-permissions';
 import type {
+  LocationAccuracy,
   LocationService,
   PermissionService,
 } from '@/shared/services/deviceServices';
@@ -16,7 +17,9 @@ import {
 } from './backgroundSession';
 import {createPositionWatcher} from './positionWatcher';
 
-function createLocationPermission(): PermissionService {
+function createLocationPermission(
+  accuracy: LocationAccuracy,
+): PermissionService {
   if (Platform.OS === 'ios') {
     return createPermissionService({
       check: () => check(PERMISSIONS.IOS.LOCATION_WHEN_IN_USE),
@@ -26,20 +29,26 @@ function createLocationPermission(): PermissionService {
 
   // Android 12 requires both in one request. "Precise" and "Approximate" each grant the coarse one.
   const {ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION} = PERMISSIONS.ANDROID;
+  const requiredPermission =
+    accuracy === 'precise' ? ACCESS_FINE_LOCATION : ACCESS_COARSE_LOCATION;
   return createPermissionService({
-    check: () => check(ACCESS_COARSE_LOCATION),
+    check: () => check(requiredPermission),
     async request() {
       const statuses = await requestMultiple([
         ACCESS_COARSE_LOCATION,
         ACCESS_FINE_LOCATION,
       ]);
-      return statuses[ACCESS_COARSE_LOCATION];
+      return statuses[requiredPermission];
     },
   });
 }
 
 export function createLocationService(): LocationService {
-  const {publishFix, ...positionWatcher} = createPositionWatcher();
+  const permissions = {
+    approximate: createLocationPermission('approximate'),
+    precise: createLocationPermission('precise'),
+  };
+  const {publishFix, watchPosition} = createPositionWatcher();
   const backgroundSession =
     Platform.OS === 'ios'
       ? createIosBackgroundSession(publishFix)
@@ -53,8 +62,11 @@ export function createLocationService(): LocationService {
   }
 
   return {
-    ...createLocationPermission(),
-    ...positionWatcher,
+    checkPermission: (accuracy = 'approximate') =>
+      permissions[accuracy].checkPermission(),
+    requestPermission: (accuracy = 'approximate') =>
+      permissions[accuracy].requestPermission(),
+    watchPosition,
     startBackgroundUpdates: text =>
       enqueueOperation(() => backgroundSession.start(text)),
     stopBackgroundUpdates: () => enqueueOperation(backgroundSession.stop),

@@ -26,13 +26,10 @@ export type Fix = Pick<
 
 interface Subscriber {
   onPosition(position: Position): void;
-  onUnavailable?(): void;
+  onUnavailable(): void;
 }
 
-interface PositionWatcher extends Pick<
-  LocationService,
-  'getCurrentPosition' | 'watchPosition'
-> {
+interface PositionWatcher extends Pick<LocationService, 'watchPosition'> {
   publishFix(fix: Fix): void;
 }
 
@@ -49,10 +46,7 @@ function convertToPosition({
     : coordinates;
 }
 
-/**
- * Serves every caller from one Geolocation watch. The library reuses the ids of overlapping
- * watches, and on iOS its `getCurrentPosition` stops a running watch.
- */
+/** Serves every caller from one Geolocation watch, because the library reuses the ids of overlapping watches. */
 export function createPositionWatcher(): PositionWatcher {
   const subscribers = new Set<Subscriber>();
   let watchId: number;
@@ -80,7 +74,7 @@ export function createPositionWatcher(): PositionWatcher {
       stopWatch();
       startWatch();
     }, FIX_TIMEOUT_MS);
-    subscribers.forEach(subscriber => subscriber.onUnavailable?.());
+    subscribers.forEach(subscriber => subscriber.onUnavailable());
   }
 
   function startWatch(): void {
@@ -99,7 +93,7 @@ export function createPositionWatcher(): PositionWatcher {
 
   function watchPosition(
     onPosition: Subscriber['onPosition'],
-    onUnavailable?: Subscriber['onUnavailable'],
+    onUnavailable: Subscriber['onUnavailable'],
   ): Unsubscribe {
     const subscriber = {onPosition, onUnavailable};
     subscribers.add(subscriber);
@@ -115,21 +109,5 @@ export function createPositionWatcher(): PositionWatcher {
     };
   }
 
-  /** Rejects only on timeout, because both platforms report transient errors before a first fix. */
-  function getCurrentPosition(): Promise<Position> {
-    let timer: ReturnType<typeof setTimeout>;
-    let unsubscribe: Unsubscribe;
-    return new Promise<Position>((resolve, reject) => {
-      timer = setTimeout(
-        () => reject(new Error(`No fix within timeoutMs=${FIX_TIMEOUT_MS}`)),
-        FIX_TIMEOUT_MS,
-      );
-      unsubscribe = watchPosition(resolve);
-    }).finally(() => {
-      clearTimeout(timer);
-      unsubscribe();
-    });
-  }
-
-  return {getCurrentPosition, watchPosition, publishFix};
+  return {watchPosition, publishFix};
 }

@@ -2,10 +2,10 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import type {Coordinates} from '@domain/geo';
 
-const GLIDE_DURATION_MS = 1000;
+const ANIMATION_DURATION_MS = 1000;
 
 /** Interpolates linearly from the displayed position to each new target position. */
-export function useGlidingPosition({lat, lng}: Coordinates): Coordinates {
+export function useInterpolatedPosition({lat, lng}: Coordinates): Coordinates {
   const isMotionReduced = useReducedMotion();
   const [position, setPosition] = useState({lat, lng});
   const getPosition = useEffectEvent(() => position);
@@ -20,7 +20,10 @@ export function useGlidingPosition({lat, lng}: Coordinates): Coordinates {
 
     function renderFrame(): void {
       const elapsedMs = performance.now() - startTime;
-      const remainingFraction = Math.max(0, 1 - elapsedMs / GLIDE_DURATION_MS);
+      const remainingFraction = Math.max(
+        0,
+        1 - elapsedMs / ANIMATION_DURATION_MS,
+      );
       setPosition({
         lat: lat + (start.lat - lat) * remainingFraction,
         lng: lng + (start.lng - lng) * remainingFraction,

@@ -22,9 +22,12 @@ export interface NotificationText {
   channelName: string;
 }
 
-export interface LocationService extends PermissionService {
-  /** Rejects when the device has no fix. */
-  getCurrentPosition(): Promise<Position>;
+export type LocationAccuracy = 'approximate' | 'precise';
+
+export interface LocationService {
+  /** `accuracy` is the least that counts as granted. It defaults to `approximate`. */
+  checkPermission(accuracy?: LocationAccuracy): Promise<PermissionStatus>;
+  requestPermission(accuracy?: LocationAccuracy): Promise<PermissionStatus>;
   /** Emits the first fix and then each movement. A stationary device may emit nothing more. */
   watchPosition(
     onPosition: (position: Position) => void,

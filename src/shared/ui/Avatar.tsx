@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {Image} from 'react-native';
+import {detectTextDirection} from '../lib/textDirection';
 import {TONE_COLORS, type Tone} from '../theme/colors';
 import {useColors} from '../theme/useColors';
 import {Column} from './Layout';
 import {Text} from './Text';
 
 const AVATAR_TONES: Tone[] = ['info', 'caution', 'positive', 'accent'];
-const ARABIC_LETTER_PATTERN = /[\u0600-\u06FF]/;
 
 interface AvatarProps {
   name: string;
@@ -16,7 +16,7 @@ interface AvatarProps {
 
 /** Two Arabic initials would join into a word, so an Arabic name has one. */
 function getInitials(name: string): string {
-  const initialCount = ARABIC_LETTER_PATTERN.test(name) ? 1 : 2;
+  const initialCount = detectTextDirection(name) === 'rtl' ? 1 : 2;
   return name
     .split(/\s+/)
     .slice(0, initialCount)

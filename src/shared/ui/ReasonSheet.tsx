@@ -35,7 +35,7 @@ export function ReasonSheet<Name extends CallableName>({
 
   const submitReason = form.handleSubmit(async ({reason}) => {
     const outcome = await call(createInput(reason));
-    if (outcome.isSuccess) {
+    if (outcome.isSuccess && navigation.isFocused()) {
       navigation.goBack();
     }
   });

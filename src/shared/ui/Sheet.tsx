@@ -1,12 +1,10 @@
 import BottomSheet, {
-  BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import {useFocusEffect} from '@react-navigation/native';
 import type {LucideIcon} from 'lucide-react-native';
 import {useCallback, useEffect, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Tone} from '../theme/colors';
@@ -14,6 +12,7 @@ import {SIZE, SPACING} from '../theme/tokens';
 import {IconTile} from './Icon';
 import {Column, Row} from './Layout';
 import {OfflineBanner} from './OfflineBanner';
+import {SheetBackdrop} from './SheetBackdrop';
 import {Caption, Heading} from './Text';
 import {IsInSheetContext} from './TextInput';
 import {useSheetProps} from './useSheetProps';
@@ -34,7 +33,6 @@ export function Sheet({
   isLocked = false,
   children,
 }: SheetProps): ReactElement {
-  const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const sheetProps = useSheetProps();
 
@@ -58,16 +56,9 @@ export function Sheet({
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        pressBehavior={isLocked ? 'none' : 'close'}
-        accessibilityLabel={t('common.dismiss')}
-        accessibilityHint=""
-      />
+      <SheetBackdrop {...props} isLocked={isLocked} />
     ),
-    [isLocked, t],
+    [isLocked],
   );
 
   return (

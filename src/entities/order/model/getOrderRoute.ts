@@ -1,4 +1,4 @@
-import type {OrderStatus} from '@domain/order';
+import type {Order, OrderStatus} from '@domain/order';
 import {isActiveStatus} from '@domain/orderStatus';
 
 /** The customer's screen for an order in `status`. */
@@ -9,4 +9,16 @@ export function getOrderRoute(
     return 'Offers';
   }
   return isActiveStatus(status) ? 'Tracking' : 'OrderDetail';
+}
+
+/** The screen that follows a status change as it happens: Rate after delivery, and "Post again" after expiry. */
+export function getLiveOrderRoute({
+  status,
+  ratingStars,
+}: Pick<Order, 'status' | 'ratingStars'>):
+  ReturnType<typeof getOrderRoute> | 'Rate' {
+  if (status === 'delivered' && ratingStars === null) {
+    return 'Rate';
+  }
+  return status === 'expired' ? 'Offers' : getOrderRoute(status);
 }

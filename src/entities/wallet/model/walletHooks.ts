@@ -19,11 +19,16 @@ export function useWalletHistory(): PagedData<WalletTxn> {
   return usePagedStoreData(useWalletHistoryStore);
 }
 
-/** The wallet rows of one order, oldest first. */
+/** The wallet rows of one order, oldest first. Offline, they come from the saved history if it reaches back far enough. */
 export function useOrderLedger(order: Order): LiveData<WalletTxn[]> {
-  return useLiveQuery(
+  const ledger = useLiveQuery(
     createOrderLedgerQuery(useFirestore(), order.customerId, order.id),
   );
+  const history = useWalletHistoryStore(state => state.items);
+  const savedTxns = history?.filter(txn => txn.orderId === order.id).reverse();
+  return ledger.data === undefined && savedTxns?.[0]?.type === 'hold'
+    ? {...ledger, data: savedTxns}
+    : ledger;
 }
 
 /** A customer's wallet, for an agent. */

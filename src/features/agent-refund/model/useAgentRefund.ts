@@ -35,7 +35,7 @@ export function useAgentRefund(
   terms: RefundTerms,
 ): AgentRefundState {
   const navigation = useAppNavigation();
-  const [seenOrder, setSeenOrder] = useState(order);
+  const [expectedOrder, setExpectedOrder] = useState(order);
   const {idempotencyKey, renewIdempotencyKey} = useIdempotencyKey();
   const {call, isLoading, error, clearError} = useCallable('agentRefund');
   const form = useSchemaForm(
@@ -50,7 +50,7 @@ export function useAgentRefund(
   const amountText = useWatch({control: form.control, name: 'amount'});
 
   function acknowledgeChange(): void {
-    setSeenOrder(order);
+    setExpectedOrder(order);
     renewIdempotencyKey();
     clearError();
   }
@@ -60,8 +60,8 @@ export function useAgentRefund(
       ...values,
       idempotencyKey,
       orderId: order.id,
-      expectedStatus: seenOrder.status,
-      expectedRefundedAmount: seenOrder.refundedAmount,
+      expectedStatus: expectedOrder.status,
+      expectedRefundedAmount: expectedOrder.refundedAmount,
     });
     if (outcome.isSuccess) {
       navigation.goBack();
@@ -73,8 +73,8 @@ export function useAgentRefund(
     amount: parseAmount(amountText).amount,
     isOutdated:
       !isLoading &&
-      (order.status !== seenOrder.status ||
-        order.refundedAmount !== seenOrder.refundedAmount),
+      (order.status !== expectedOrder.status ||
+        order.refundedAmount !== expectedOrder.refundedAmount),
     acknowledgeChange,
     submitRefund,
     isLoading,

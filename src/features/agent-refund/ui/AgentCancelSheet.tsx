@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Order} from '@domain/order';
 import {OrderLoader} from '@/entities/order/ui/OrderLoader';
 import type {ScreenProps} from '@/shared/navigation/routes';
+import {useCloseWhen} from '@/shared/navigation/useCloseWhen';
 import {AmountSummary} from '@/shared/ui/Amount';
 import {Inset} from '@/shared/ui/Card';
 import {ReasonSheet} from '@/shared/ui/ReasonSheet';
@@ -11,15 +12,17 @@ import {SheetHeader} from '@/shared/ui/Sheet';
 
 function AgentCancel({order}: {order: Order}): ReactElement {
   const {t} = useTranslation();
-  // The server rejects the call if the order has gone to another driver since the sheet opened.
-  const [seenOrder] = useState(order);
+  const [expectedOrder] = useState(order);
+  useCloseWhen(
+    order.isFinished || order.acceptedOfferId !== expectedOrder.acceptedOfferId,
+  );
 
   return (
     <ReasonSheet
       callableName="cancelOrder"
       createInput={reason => ({
-        orderId: seenOrder.id,
-        expectedOfferId: seenOrder.acceptedOfferId,
+        orderId: expectedOrder.id,
+        expectedOfferId: expectedOrder.acceptedOfferId,
         reason,
       })}
       reasonLabel={t('agent.reasonForCustomer')}
@@ -33,7 +36,10 @@ function AgentCancel({order}: {order: Order}): ReactElement {
       <Inset>
         <AmountSummary
           lines={[
-            {label: t('agent.cancel.released'), amount: seenOrder.walletAmount},
+            {
+              label: t('agent.cancel.released'),
+              amount: expectedOrder.walletAmount,
+            },
           ]}
         />
       </Inset>

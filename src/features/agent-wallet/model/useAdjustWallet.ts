@@ -5,7 +5,7 @@ import type {DomainError} from '@domain/errors';
 import {parseAmount} from '@domain/input/amount';
 import {createAmountInputSchema} from '@domain/schemas/fields';
 import {agentReasonSchema, positiveAmountSchema} from '@domain/schemas/money';
-import {useCallable, useIdempotencyKey} from '@/shared/api/useCallable';
+import {useIdempotentCallable} from '@/shared/api/useIdempotentCallable';
 import {useSchemaForm, type SchemaForm} from '@/shared/lib/useSchemaForm';
 import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
 
@@ -34,8 +34,7 @@ interface AdjustWalletState {
 
 export function useAdjustWallet(userId: string): AdjustWalletState {
   const navigation = useAppNavigation();
-  const {idempotencyKey} = useIdempotencyKey();
-  const {call, isLoading, error} = useCallable('adjustWallet');
+  const {call, isLoading, error} = useIdempotentCallable('adjustWallet');
   const [direction, setDirection] = useState<AdjustmentDirection>('add');
   const form = useSchemaForm(adjustmentFormSchema, {amount: '', reason: ''});
   const {amount = 0} = parseAmount(
@@ -45,7 +44,6 @@ export function useAdjustWallet(userId: string): AdjustWalletState {
 
   const submitAdjustment = form.handleSubmit(async ({reason}) => {
     const outcome = await call({
-      idempotencyKey,
       userId,
       amount: signedAmount,
       reason,

@@ -9,8 +9,7 @@ import {
   type CancelReasonCode,
 } from '@domain/cancellation';
 import type {Order} from '@domain/order';
-import {formatCancelReason} from '@/entities/order/model/orderText';
-import {formatEgp, formatFirstName} from '@/shared/i18n/format';
+import {formatEgp, formatFirstName, formatReason} from '@/shared/i18n/format';
 import {Button} from '@/shared/ui/Button';
 import {ChipGroup} from '@/shared/ui/ChipGroup';
 import {ErrorNotice, Notice} from '@/shared/ui/Notice';
@@ -81,7 +80,7 @@ export function CancelForm({
         label={t('cancellation.reasonQuestion')}
         options={isOpen ? REASONS_WITHOUT_DRIVER : CUSTOMER_CANCEL_REASONS}
         value={state.reason}
-        getOptionLabel={formatCancelReason}
+        getOptionLabel={formatReason}
         onChange={state.setReason}
       />
       <ErrorNotice error={state.error} />

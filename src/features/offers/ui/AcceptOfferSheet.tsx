@@ -42,7 +42,7 @@ function AcceptTerms({
 }: AcceptTermsProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const isWalletShort = payment.topUpAmount > 0;
+  const isBalanceInsufficient = payment.topUpAmount > 0;
 
   return (
     <>
@@ -60,7 +60,7 @@ function AcceptTerms({
           total={{label: t('offers.finalPrice'), amount: price}}
         />
       </Inset>
-      {isWalletShort && (
+      {isBalanceInsufficient && (
         <Notice
           tone="caution"
           icon={Wallet}
@@ -72,7 +72,7 @@ function AcceptTerms({
       <Notice text={t('offers.policy', {fee: formatEgp(CANCELLATION_FEE)})} />
       <ErrorNotice error={error} />
       <Row gap="sm" align="stretch">
-        {isWalletShort && (
+        {isBalanceInsufficient && (
           <Button
             variant="secondary"
             label={t('offers.topUp')}
@@ -88,7 +88,7 @@ function AcceptTerms({
         <Button
           isFlexible
           label={
-            isWalletShort
+            isBalanceInsufficient
               ? t('offers.payRestInCash')
               : t('offers.acceptFor', {price: formatEgp(price)})
           }

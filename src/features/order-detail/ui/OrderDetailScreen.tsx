@@ -1,16 +1,18 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Order} from '@domain/order';
 import {useOrderContacts} from '@/entities/order/model/orderHooks';
-import {formatCancelReason} from '@/entities/order/model/orderText';
 import {OrderLoader} from '@/entities/order/ui/OrderLoader';
 import {OrderSummary} from '@/entities/order/ui/OrderSummary';
 import {TripCards} from '@/entities/order/ui/TripCards';
 import {ReceiptCard} from '@/entities/wallet/ui/ReceiptCard';
-import {joinDetails} from '@/shared/i18n/format';
+import {formatReason, joinDetails} from '@/shared/i18n/format';
 import type {ScreenProps} from '@/shared/navigation/routes';
+import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
 import {Card} from '@/shared/ui/Card';
+import {IconButton} from '@/shared/ui/IconButton';
 import {Notice} from '@/shared/ui/Notice';
 import {Screen, ScrollContent} from '@/shared/ui/Screen';
 import {Caption} from '@/shared/ui/Text';
@@ -20,6 +22,7 @@ import {OrderActions} from './OrderActions';
 
 function OrderDetail({order}: {order: Order}): ReactElement {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const contacts = useOrderContacts(order.id);
   const outcomeText = formatOutcome(order);
   const wasEverAccepted =
@@ -28,6 +31,16 @@ function OrderDetail({order}: {order: Order}): ReactElement {
   return (
     <Screen
       title={t('order.title', {orderCode: order.orderCode})}
+      headerAction={
+        order.driverId !== null && (
+          <IconButton
+            variant="onHeader"
+            icon={MessageCircle}
+            label={t('common.chat')}
+            onPress={() => navigation.navigate('Chat', {orderId: order.id})}
+          />
+        )
+      }
       footer={<OrderActions order={order} />}>
       <ScrollContent>
         <Card>
@@ -43,7 +56,7 @@ function OrderDetail({order}: {order: Order}): ReactElement {
                     ? 'orderDetail.cancelledByYou'
                     : 'orderDetail.cancelledBySupport',
                 ),
-                order.cancelReason && formatCancelReason(order.cancelReason),
+                order.cancelReason && formatReason(order.cancelReason),
               )}
             </Caption>
           )}

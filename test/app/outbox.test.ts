@@ -85,7 +85,7 @@ describe('useOutboxStore', () => {
 
     setDeliveryResult('first', 'sent');
 
-    const {state} = JSON.parse(storage.values.get('outbox:customer-1'));
+    const {state} = JSON.parse(storage.values.get('outbox:customer-1')!);
     expect(state.messages).toMatchObject([
       {id: 'second', driverId: 'driver-1', status: 'pending'},
     ]);

@@ -72,5 +72,5 @@ it('asks before a typed message is discarded', async () => {
   await pressButton('Back');
 
   expect(screen.getByText('Discard')).toBeOnTheScreen();
-  expect(getCurrentRoute().name).toBe('Subject');
+  expect(getCurrentRoute()?.name).toBe('Subject');
 });

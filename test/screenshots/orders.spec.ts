@@ -1,5 +1,5 @@
 import {DAY_MS, HOUR_MS} from '@domain/limits';
-import {selectStars} from '../e2e/customer/ratingActions';
+import {selectStars} from '../e2e/customer/pageActions';
 import {
   captureScreen,
   collections,
@@ -30,6 +30,8 @@ test('orders and rating', async ({openApp, t, sample}) => {
     createdAt: Date.now() - HOUR_MS,
   });
   await createOrder({customer, serviceType: 'ride'});
+  await page.reload();
+  await page.getByRole('tab', {name: t('common.tabs.orders')}).click();
   await expect(
     page.getByRole('heading', {name: t('orders.active'), exact: true}),
   ).toBeVisible();

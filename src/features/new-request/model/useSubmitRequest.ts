@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import type {InferType} from 'yup';
 import type {DomainError} from '@domain/errors';
@@ -14,16 +15,17 @@ export interface RequestSubmission {
 
 export function useSubmitRequest(): RequestSubmission {
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const {call, isLoading, error} = useCallable('createOrder');
   const {idempotencyKey, renewIdempotencyKey} = useIdempotencyKey();
   const [orderId, setOrderId] = useState<string | null>(null);
 
   // In an effect, so that the discard guard sees `isCreated` before the route is replaced.
   useEffect(() => {
-    if (orderId !== null) {
+    if (orderId !== null && isFocused) {
       navigation.replace('Offers', {orderId});
     }
-  }, [orderId, navigation]);
+  }, [orderId, isFocused, navigation]);
 
   async function submitRequest(
     values: InferType<RequestSchema>,

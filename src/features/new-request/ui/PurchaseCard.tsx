@@ -26,7 +26,6 @@ export function PurchaseCard(): ReactElement {
           label={t('newRequest.purchase.item', {number: index + 1})}
           isLabelHidden
           placeholder={t('newRequest.purchase.itemPlaceholder')}
-          leading={<Caption weight="bold">{index + 1}</Caption>}
           trailing={
             fields.length > 1 && (
               <ClearButton

@@ -5,9 +5,11 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatStopKind} from '@/entities/order/model/orderText';
+import {useColors} from '@/shared/theme/useColors';
 import {Button} from '@/shared/ui/Button';
 import {DiscardGuard} from '@/shared/ui/DiscardGuard';
 import {IconButton} from '@/shared/ui/IconButton';
+import {Divider, Row} from '@/shared/ui/Layout';
 import {Screen, ScrollContent} from '@/shared/ui/Screen';
 import type {RequestScreenProps} from '../model/requestRoutes';
 import {usePinPicker} from '../model/usePinPicker';
@@ -15,7 +17,7 @@ import {useStopEditor} from '../model/useStopEditor';
 import {PinMap} from './PinMap';
 import {PlaceSearch} from './PlaceSearch';
 import {StopFields} from './StopFields';
-import {StopSequenceCard} from './StopSequenceCard';
+import {StopSequenceFields} from './StopSequenceFields';
 
 type EditorMode = 'initialSearch' | 'map' | 'searchFromMap';
 
@@ -23,6 +25,7 @@ export function StopEditorScreen({
   route,
 }: RequestScreenProps<'StopEditor'>): ReactElement {
   const {t} = useTranslation();
+  const colors = useColors();
   const editor = useStopEditor(route.params);
   const picker = usePinPicker(editor.form);
   const {control} = editor.form;
@@ -57,19 +60,31 @@ export function StopEditorScreen({
             />
           }
           footer={
-            <Button
-              label={t('stopEditor.save')}
-              isDisabled={picker.isOutsideMap}
-              onPress={editor.saveStop}
-            />
+            <Row gap="sm" align="stretch">
+              {editor.isExistingStop && (
+                <Button
+                  variant="secondary"
+                  isFlexible
+                  label={t('stopEditor.remove')}
+                  onPress={editor.removeStop}
+                />
+              )}
+              <Button
+                isFlexible
+                label={t('stopEditor.save')}
+                isDisabled={picker.isOutsideMap}
+                onPress={editor.saveStop}
+              />
+            </Row>
           }>
           <View style={styles.map}>
             <PinMap picker={picker} kind={kind} seq={index + 1} />
           </View>
-          <View style={styles.fields}>
+          <Divider />
+          <View style={[styles.fields, {backgroundColor: colors.card}]}>
             <ScrollContent>
               <StopFields control={control} />
-              {editor.isExistingStop && <StopSequenceCard editor={editor} />}
+              {editor.isExistingStop && <StopSequenceFields editor={editor} />}
             </ScrollContent>
           </View>
         </Screen>

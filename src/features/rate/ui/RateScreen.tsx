@@ -1,20 +1,17 @@
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import type {Order} from '@domain/order';
 import {formatStatus} from '@/entities/order/model/orderText';
 import {OrderLoader} from '@/entities/order/ui/OrderLoader';
 import type {ScreenProps} from '@/shared/navigation/routes';
-import {SIZE, SPACING} from '@/shared/theme/tokens';
 import {AmountSummary} from '@/shared/ui/Amount';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
 import {DiscardGuard} from '@/shared/ui/DiscardGuard';
+import {HeaderTextButton} from '@/shared/ui/HeaderTextButton';
 import {ErrorNotice} from '@/shared/ui/Notice';
 import {Screen, ScrollContent} from '@/shared/ui/Screen';
-import {Text} from '@/shared/ui/Text';
-import {Touchable} from '@/shared/ui/Touchable';
 import {useRateOrder} from '../model/useRateOrder';
 import {RatingCard} from './RatingCard';
 
@@ -41,11 +38,7 @@ function RateOrder({
         hasBackButton={false}
         headerAction={
           !blockingErrorCode && (
-            <Touchable onPress={onClose} style={styles.skip}>
-              <Text weight="medium" color="onAccent">
-                {t('rating.skip')}
-              </Text>
-            </Touchable>
+            <HeaderTextButton label={t('rating.skip')} onPress={onClose} />
           )
         }
         footer={
@@ -93,11 +86,3 @@ export function RateScreen({
     </OrderLoader>
   );
 }
-
-const styles = StyleSheet.create({
-  skip: {
-    minHeight: SIZE.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
-  },
-});

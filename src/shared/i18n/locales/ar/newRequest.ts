@@ -14,7 +14,7 @@ export const newRequest: Translation<typeof english> = {
   addStop: 'ضيف محطة {{kind}}',
   description: {
     label: 'هنوصّل إيه؟ (اختياري)',
-    placeholder: 'أوردر أكل، ورق، مفاتيح…',
+    placeholder: 'أوردر أكل، ورق أو مفاتيح',
   },
   purchase: {
     title: 'قايمة المشتريات',

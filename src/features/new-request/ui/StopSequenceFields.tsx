@@ -1,25 +1,21 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {STOP_KINDS} from '@domain/order';
 import {formatStopKind} from '@/entities/order/model/orderText';
-import {Button} from '@/shared/ui/Button';
-import {Card} from '@/shared/ui/Card';
 import {IconButton} from '@/shared/ui/IconButton';
-import {Column, Row} from '@/shared/ui/Layout';
+import {Column, Divider, Row} from '@/shared/ui/Layout';
 import {SegmentedControl} from '@/shared/ui/SegmentedControl';
 import {Text} from '@/shared/ui/Text';
 import type {StopEditorState} from '../model/useStopEditor';
 
-export function StopSequenceCard({
+export function StopSequenceFields({
   editor: {
     form: {control},
     serviceType,
     stopCount,
-    removeStop,
   },
 }: {
   editor: StopEditorState;
@@ -29,7 +25,8 @@ export function StopSequenceCard({
   const {field: index} = useController({control, name: 'index'});
 
   return (
-    <Card>
+    <>
+      <Divider />
       <Row gap="sm">
         <Column isFlexible>
           <Text weight="bold" aria-live="polite">
@@ -56,13 +53,6 @@ export function StopSequenceCard({
         getOptionLabel={option => formatStopKind(option, serviceType)}
         onChange={kind.onChange}
       />
-      <Button
-        variant="text"
-        isCompact
-        icon={Trash}
-        label={t('stopEditor.remove')}
-        onPress={removeStop}
-      />
-    </Card>
+    </>
   );
 }

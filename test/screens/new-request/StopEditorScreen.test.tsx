@@ -58,6 +58,23 @@ describe('address', () => {
     );
   });
 
+  it('cannot be saved while the map is moving', async () => {
+    await renderEditor();
+
+    fireEvent.press(screen.getByTestId('map-pan'));
+
+    expect(screen.getByRole('button', {name: 'Save stop'})).toBeDisabled();
+  });
+
+  it('is saved from where the map stopped', async () => {
+    await renderEditor();
+    await panMap(CAIRO_TOWER);
+
+    await pressButton('Save stop');
+
+    expect(screen.getByText(/^Near Cairo Tower/)).toBeOnTheScreen();
+  });
+
   it('cannot be saved with the pin outside the map', async () => {
     await renderEditor();
 
@@ -98,6 +115,19 @@ describe('my location', () => {
     await pressButton(/My location/);
 
     await act(async () => usePositionStore.setState({position: CAIRO_TOWER}));
+
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue(
+      /^Near Cairo Tower/,
+    );
+  });
+
+  it('replaces the address of the previously selected place', async () => {
+    usePositionStore.setState({permission: 'granted', position: CAIRO_TOWER});
+    await renderEditor();
+    await fillField('Address', '12 Brazil St');
+    await pressButton('Search for a place');
+
+    await pressButton(/My location/);
 
     expect(screen.getByLabelText('Address')).toHaveDisplayValue(
       /^Near Cairo Tower/,

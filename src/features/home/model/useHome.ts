@@ -1,12 +1,15 @@
 import type {Order} from '@domain/order';
 import {useUnfinishedOrders} from '@/entities/order/model/orderHooks';
 import {
-  useLocationStatus,
-  type LocationStatus,
-} from '@/entities/position/model/useLocationStatus';
+  useMapLocationStatus,
+  type MapLocationStatus,
+} from '@/entities/position/model/mappedPosition';
 import {useIsShortScreen} from '@/shared/ui/useIsShortScreen';
 
-export type LocationIssue = Exclude<LocationStatus, 'available' | 'locating'>;
+export type LocationIssue = Exclude<
+  MapLocationStatus,
+  'available' | 'locating'
+>;
 
 interface HomeState {
   visibleOrders: Order[];
@@ -19,7 +22,7 @@ interface HomeState {
 /** Limits the collapsed sheet's content, so that the map stays visible above it. */
 export function useHome(): HomeState {
   const orders = useUnfinishedOrders();
-  const status = useLocationStatus();
+  const status = useMapLocationStatus();
   const isShortScreen = useIsShortScreen();
   const visibleOrderCount = isShortScreen ? 1 : 2;
   const locationIssue =

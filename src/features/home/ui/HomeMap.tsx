@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useMappedPosition} from '@/entities/position/model/useLocationStatus';
+import {useMappedPosition} from '@/entities/position/model/mappedPosition';
 import {FollowingMap} from '@/shared/map/FollowingMap';
 import {UserMarker} from '@/shared/map/markers';
 

@@ -2,6 +2,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {isPermissionMissing} from '@/entities/position/model/locationStatus';
 import {useLocationPermissionRequest} from '@/entities/position/model/positionStore';
 import {Button} from '@/shared/ui/Button';
 import {IconTile} from '@/shared/ui/Icon';
@@ -23,7 +24,7 @@ export function LocationPrompt({issue}: {issue: LocationIssue}): ReactElement {
       <Column isFlexible>
         <Caption color="textPrimary">{t(`home.location.${issue}`)}</Caption>
       </Column>
-      {(issue === 'undetermined' || issue === 'denied') && (
+      {issue !== 'outside' && isPermissionMissing(issue) && (
         <Button
           variant="tinted"
           isCompact

@@ -77,22 +77,21 @@ export function createRequestSchema(availableAmount: number): RequestSchema {
 }
 
 /** A delivery's description and a purchase's list both become the first stop's `items`. */
-export function createOrderInput(
-  {
-    stops,
-    description,
-    items = [],
-    parcelPhotoUrl,
-    ...fields
-  }: InferType<RequestSchema>,
-  idempotencyKey: string,
-): CallableInput<'createOrder'> {
+export function createOrderInput({
+  stops,
+  description,
+  items = [],
+  parcelPhotoUrl,
+  ...fields
+}: InferType<RequestSchema>): Omit<
+  CallableInput<'createOrder'>,
+  'idempotencyKey'
+> {
   const itemNames = [description, ...items.map(item => item.name)].flatMap(
     name => name || [],
   );
   return {
     ...fields,
-    idempotencyKey,
     parcelPhotoUrl: parcelPhotoUrl ?? undefined,
     stops: stops.map((stop, index) => ({
       ...stop,

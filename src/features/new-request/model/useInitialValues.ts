@@ -3,6 +3,7 @@ import {
   useOrderContacts,
   useParcelPhoto,
 } from '@/entities/order/model/orderHooks';
+import {useAvailableAmount} from '@/entities/wallet/model/useAvailableAmount';
 import type {LiveData} from '@/shared/api/liveData';
 import type {CustomerRoutes} from '@/shared/navigation/customerRoutes';
 import {
@@ -10,7 +11,6 @@ import {
   createValuesFromOrder,
   type RequestValues,
 } from './requestValues';
-import {useAvailableAmount} from './useRequestForm';
 
 export function useInitialValues({
   serviceType,

@@ -1,14 +1,15 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import type {Coordinates} from '@domain/geo';
+import {isPermissionMissing} from '@/entities/position/model/locationStatus';
 import {useLocationPermissionRequest} from '@/entities/position/model/positionStore';
 import {
-  useLocationStatus,
+  useMapLocationStatus,
   useMappedPosition,
-  type LocationStatus,
-} from '@/entities/position/model/useLocationStatus';
+  type MapLocationStatus,
+} from '@/entities/position/model/mappedPosition';
 
 interface MyLocationState {
-  status: LocationStatus;
+  status: MapLocationStatus;
   selectMyLocation: () => void;
 }
 
@@ -16,7 +17,7 @@ interface MyLocationState {
 export function useMyLocation(
   onSelect: (position: Coordinates) => void,
 ): MyLocationState {
-  const status = useLocationStatus();
+  const status = useMapLocationStatus();
   const position = useMappedPosition();
   const requestPermission = useLocationPermissionRequest();
   const [isRequested, setIsRequested] = useState(false);
@@ -30,7 +31,7 @@ export function useMyLocation(
 
   function selectMyLocation(): void {
     setIsRequested(true);
-    if (status === 'undetermined' || status === 'denied') {
+    if (status !== 'outside' && isPermissionMissing(status)) {
       requestPermission();
     }
   }

@@ -17,6 +17,8 @@ export interface PinPicker {
   camera: MapCamera | null;
   position: Coordinates;
   isOutsideMap: boolean;
+  /** While true, `position` is the one from before the pan. */
+  isPanning: boolean;
   selectPosition: SelectPosition;
   handleUserPan: () => void;
   handleCenterChange: (center: Coordinates) => void;
@@ -33,6 +35,7 @@ export function usePinPicker(form: StopForm): PinPicker {
   const [camera, setCamera] = useState<MapCamera | null>(
     createCamera({lat, lng}),
   );
+  const [isPanning, setIsPanning] = useState(false);
 
   function resolveAddress(position: Coordinates): string {
     const values = form.getValues();
@@ -54,12 +57,18 @@ export function usePinPicker(form: StopForm): PinPicker {
     camera,
     position: {lat, lng},
     isOutsideMap: !isInsideBoundingBox({lat, lng}, MAP_METADATA.bounds),
+    isPanning,
     selectPosition(position, address) {
+      setIsPanning(false);
       movePin(position, address);
       setCamera(createCamera(position));
     },
-    handleUserPan: () => setCamera(null),
+    handleUserPan() {
+      setIsPanning(true);
+      setCamera(null);
+    },
     handleCenterChange(center) {
+      setIsPanning(false);
       // The map also reports the moves that `camera` caused.
       if (camera === null) {
         movePin(center);

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {ServiceType} from '@domain/order';
 import {addRecentPlace} from '@/entities/place/model/recentPlacesStore';
-import {useMappedPosition} from '@/entities/position/model/useLocationStatus';
+import {getMappedPosition} from '@/entities/position/model/mappedPosition';
 import {useCurrentUser} from '@/entities/session/model/sessionStore';
 import {useSchemaForm} from '@/shared/lib/useSchemaForm';
 import {MAP_METADATA} from '@/shared/map/mapMetadata';
@@ -31,7 +31,7 @@ export interface StopEditorState {
 /** Edits a copy of one stop. The request changes only in `saveStop` and `removeStop`. */
 export function useStopEditor(target: StopTarget): StopEditorState {
   const user = useCurrentUser();
-  const userPosition = useMappedPosition();
+  const [userPosition] = useState(getMappedPosition);
   const requestForm = useRequestForm();
   const [{stops, serviceType}] = useState(() => requestForm.getValues());
   const [isCommitted, setIsCommitted] = useState(false);

@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import type {InferType} from 'yup';
 import type {DomainError} from '@domain/errors';
-import {useCallable, useIdempotencyKey} from '@/shared/api/useCallable';
+import {useIdempotentCallable} from '@/shared/api/useIdempotentCallable';
 import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
 import {createOrderInput, type RequestSchema} from './requestSchema';
 
@@ -16,8 +16,7 @@ export interface RequestSubmission {
 export function useSubmitRequest(): RequestSubmission {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
-  const {call, isLoading, error} = useCallable('createOrder');
-  const {idempotencyKey, renewIdempotencyKey} = useIdempotencyKey();
+  const {call, isLoading, error} = useIdempotentCallable('createOrder');
   const [orderId, setOrderId] = useState<string | null>(null);
 
   // In an effect, so that the discard guard sees `isCreated` before the route is replaced.
@@ -30,11 +29,9 @@ export function useSubmitRequest(): RequestSubmission {
   async function submitRequest(
     values: InferType<RequestSchema>,
   ): Promise<void> {
-    const outcome = await call(createOrderInput(values, idempotencyKey));
+    const outcome = await call(createOrderInput(values));
     if (outcome.isSuccess) {
       setOrderId(outcome.result.orderId);
-    } else if (outcome.error?.errorCode === 'IDEMPOTENCY_KEY_CONFLICT') {
-      renewIdempotencyKey();
     }
   }
 

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {PAYMENT_MODES} from '@domain/order';
+import {useAvailableAmount} from '@/entities/wallet/model/useAvailableAmount';
 import {formatEgp} from '@/shared/i18n/format';
 import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
 import {Button} from '@/shared/ui/Button';
@@ -11,7 +12,7 @@ import {Card} from '@/shared/ui/Card';
 import {FormAmountField} from '@/shared/ui/FormFields';
 import {SegmentedControl} from '@/shared/ui/SegmentedControl';
 import {Caption} from '@/shared/ui/Text';
-import {useAvailableAmount, useRequestForm} from '../model/useRequestForm';
+import {useRequestForm} from '../model/useRequestForm';
 
 export function PaymentCard(): ReactElement {
   const {t} = useTranslation();

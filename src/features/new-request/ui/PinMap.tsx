@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Coordinates} from '@domain/geo';
 import type {StopKind} from '@domain/order';
-import {useMappedPosition} from '@/entities/position/model/useLocationStatus';
+import {useMappedPosition} from '@/entities/position/model/mappedPosition';
 import {useLanguage} from '@/shared/i18n/useLanguage';
 import {MapAttribution} from '@/shared/map/MapAttribution';
 import {UserMarker} from '@/shared/map/markers';

@@ -1,10 +1,10 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Coordinates} from '@domain/geo';
 import {searchPlaces} from '@/entities/place/model/placeSearch';
 import {PlaceRow} from '@/entities/place/ui/PlaceRow';
-import {useMappedPosition} from '@/entities/position/model/useLocationStatus';
+import {getMappedPosition} from '@/entities/position/model/mappedPosition';
 import {useLanguage} from '@/shared/i18n/useLanguage';
 import {Card} from '@/shared/ui/Card';
 import {IconTile} from '@/shared/ui/Icon';
@@ -25,7 +25,7 @@ export function PlaceResults({
 }: PlaceResultsProps): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
-  const userPosition = useMappedPosition();
+  const [userPosition] = useState(getMappedPosition);
   const places = searchPlaces(query, userPosition ?? origin);
 
   return (

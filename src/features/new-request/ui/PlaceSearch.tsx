@@ -6,12 +6,14 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isInsideBoundingBox, type Coordinates} from '@domain/geo';
 import {useRecentPlacesStore} from '@/entities/place/model/recentPlacesStore';
+import {useLanguage} from '@/shared/i18n/useLanguage';
 import {MAP_METADATA} from '@/shared/map/mapMetadata';
 import {Card} from '@/shared/ui/Card';
 import {Icon, IconTile} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Screen, ScrollContent} from '@/shared/ui/Screen';
 import {TextField} from '@/shared/ui/TextField';
+import {formatNearAddress} from '../model/addressText';
 import {useMyLocation} from '../model/useMyLocation';
 import type {SelectPosition} from '../model/usePinPicker';
 import {ClearButton} from './ClearButton';
@@ -25,7 +27,10 @@ interface PlaceSearchProps {
 
 function MyLocationRow({onSelect}: {onSelect: SelectPosition}): ReactElement {
   const {t} = useTranslation();
-  const {status, selectMyLocation} = useMyLocation(onSelect);
+  const language = useLanguage();
+  const {status, selectMyLocation} = useMyLocation(position =>
+    onSelect(position, formatNearAddress(position, language)),
+  );
   return (
     <ListRow
       leading={<IconTile icon={LocateFixed} tone="info" />}

@@ -72,7 +72,7 @@ export function StopEditorScreen({
               <Button
                 isFlexible
                 label={t('stopEditor.save')}
-                isDisabled={picker.isOutsideMap}
+                isDisabled={picker.isOutsideMap || picker.isPanning}
                 onPress={editor.saveStop}
               />
             </Row>

@@ -21,7 +21,7 @@ export const stopEditor: Translation<typeof english> = {
   nearAddress: 'قريب من {{address}}',
   pinAddress: 'مكان الدبوس على الخريطة',
   pinHint: 'حرّك الخريطة عشان تظبط الدبوس',
-  pinOutside: 'المكان ده برّه حدود خريطتنا. ارجع تاني أو دوّر على مكان.',
+  pinOutside: 'المكان ده برّه حدود خريطتنا.',
   address: 'العنوان',
   contact: 'الكابتن يكلّم مين هنا؟',
   contactType: {self: 'أنا', other: 'حد تاني'},

@@ -18,7 +18,7 @@ export const stopEditor = {
   nearAddress: 'Near {{address}}',
   pinAddress: 'Pin on the map',
   pinHint: 'Move the map to adjust the pin',
-  pinOutside: 'This spot is outside our map. Move back, or search for a place.',
+  pinOutside: 'This spot is outside our map.',
   address: 'Address',
   contact: 'Contact at this stop',
   contactType: {self: 'Me', other: 'Someone else'},

@@ -5,7 +5,7 @@ import {formatAmountInput} from '@domain/input/amount';
 import {MIN_TOP_UP_AMOUNT} from '@domain/limits';
 import {createAmountInputSchema} from '@domain/schemas/fields';
 import {topUpAmountSchema} from '@domain/schemas/money';
-import type {TopUpStatus} from '@domain/wallet';
+import type {TopUpStatus, WalletTxn} from '@domain/wallet';
 import {useWalletHistory} from '@/entities/wallet/model/walletHooks';
 import {useCallable, useIdempotencyKey} from '@/shared/api/useCallable';
 import {useSchemaForm, type SchemaForm} from '@/shared/lib/useSchemaForm';
@@ -31,14 +31,18 @@ export interface TopUpState {
   error: DomainError | null;
 }
 
-/** The attempt's settled ledger row, which reports the outcome even when the call's reply is lost. */
-function useSettledOutcome(idempotencyKey: string): TopUpOutcome | null {
-  const txn = useWalletHistory().data?.find(
-    item => item.idempotencyKey === idempotencyKey,
-  );
-  return txn?.paymentResult
-    ? {status: txn.paymentResult, amount: txn.amount}
-    : null;
+/**
+ * The attempt's ledger row reports the outcome even when the call's reply is lost.
+ * `reply` is undefined until the first call ends, and null when that call failed.
+ */
+function resolveOutcome(
+  txn: WalletTxn | undefined,
+  reply: TopUpOutcome | null | undefined,
+): TopUpOutcome | null {
+  if (txn && (txn.paymentResult !== null || reply === null)) {
+    return {status: txn.paymentResult ?? 'pending', amount: txn.amount};
+  }
+  return reply ?? null;
 }
 
 export function useTopUp(suggestedAmount: number | undefined): TopUpState {
@@ -51,17 +55,19 @@ export function useTopUp(suggestedAmount: number | undefined): TopUpState {
   const {call, isLoading, error, clearError} = useCallable('topUp');
   const {idempotencyKey, renewIdempotencyKey} = useIdempotencyKey();
   const [repliesByKey, setRepliesByKey] = useState<
-    Record<string, TopUpOutcome>
+    Record<string, TopUpOutcome | null>
   >({});
-  const settledOutcome = useSettledOutcome(idempotencyKey);
+  const txn = useWalletHistory().data?.find(
+    item => item.idempotencyKey === idempotencyKey,
+  );
 
   async function sendTopUp(amount: number): Promise<void> {
-    const reply = await call({idempotencyKey, amount});
-    if (reply.isSuccess) {
-      setRepliesByKey({
-        [idempotencyKey]: {status: reply.result.status, amount},
-      });
-    }
+    const response = await call({idempotencyKey, amount});
+    setRepliesByKey(replies => ({
+      [idempotencyKey]: response.isSuccess
+        ? {status: response.result.status, amount}
+        : (replies[idempotencyKey] ?? null),
+    }));
   }
 
   function startNewAttempt(): void {
@@ -71,7 +77,7 @@ export function useTopUp(suggestedAmount: number | undefined): TopUpState {
 
   return {
     form,
-    outcome: settledOutcome ?? repliesByKey[idempotencyKey] ?? null,
+    outcome: resolveOutcome(txn, repliesByKey[idempotencyKey]),
     submitTopUp: form.handleSubmit(({amount}) => sendTopUp(amount)),
     sendTopUp,
     startNewAttempt,

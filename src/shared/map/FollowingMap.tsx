@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import {useMemo, useState, type ReactElement} from 'react';
+import {memo, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -36,13 +36,46 @@ function createCamera(points: Coordinates[]): MapCamera {
       };
 }
 
+interface MapControlsProps {
+  sheetHeight: number;
+  hasUnmappedMarker: boolean;
+  onFollowingChange: (isFollowing: boolean) => void;
+}
+
+/** Memoized, because the map renders on every location update. */
+const MapControls = memo(function MapControls({
+  sheetHeight,
+  hasUnmappedMarker,
+  onFollowingChange,
+}: MapControlsProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Row
+      gap="sm"
+      align="flex-end"
+      style={[styles.controls, {bottom: sheetHeight + SPACING.md}]}>
+      <Column gap="xs" align="flex-start" isFlexible style={styles.labels}>
+        {hasUnmappedMarker && (
+          <Badge tone="caution" label={t('common.map.outside')} />
+        )}
+        <MapAttribution />
+      </Column>
+      <IconButton
+        variant="floating"
+        icon={LocateFixed}
+        label={t('common.map.recenter')}
+        onPress={() => onFollowingChange(true)}
+      />
+    </Row>
+  );
+});
+
 /** Keeps every marker in view above the sheet until the user pans, and again after "recentre". */
 export function FollowingMap({
   markers,
   line = NO_LINE,
   sheetHeight,
 }: FollowingMapProps): ReactElement {
-  const {t} = useTranslation();
   const {MapView} = useServices();
   const language = useLanguage();
   const topInset = useSafeAreaInsets().top;
@@ -77,23 +110,11 @@ export function FollowingMap({
         line={line}
         onUserPan={() => setIsFollowing(false)}
       />
-      <Row
-        gap="sm"
-        align="flex-end"
-        style={[styles.controls, {bottom: sheetHeight + SPACING.md}]}>
-        <Column gap="xs" align="flex-start" isFlexible style={styles.labels}>
-          {mappedPoints.length < markers.length && (
-            <Badge tone="caution" label={t('common.map.outside')} />
-          )}
-          <MapAttribution />
-        </Column>
-        <IconButton
-          variant="floating"
-          icon={LocateFixed}
-          label={t('common.map.recenter')}
-          onPress={() => setIsFollowing(true)}
-        />
-      </Row>
+      <MapControls
+        sheetHeight={sheetHeight}
+        hasUnmappedMarker={mappedPoints.length < markers.length}
+        onFollowingChange={setIsFollowing}
+      />
     </View>
   );
 }

@@ -14,7 +14,7 @@ import {
 } from '../renderDriverScreen';
 import {advanceTime, emitOrders, getCurrentRoute} from '../renderScreen';
 
-const STEP_LOCK_MS = 800;
+const ENABLE_DELAY_MS = 800;
 
 function renderActiveOrder(order, options = {}) {
   const result = renderDriverScreen(ActiveScreen, {
@@ -22,7 +22,7 @@ function renderActiveOrder(order, options = {}) {
     otherRoutes: ['ConfirmArrival', 'CollectCash', 'NewTicket'],
     ...options,
   });
-  advanceTime(STEP_LOCK_MS);
+  advanceTime(ENABLE_DELAY_MS);
   return result;
 }
 

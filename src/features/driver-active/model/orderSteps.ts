@@ -1,29 +1,10 @@
-import type {CallableInput} from '@domain/callables';
 import {
   getCancellationOutcome,
   isOutsideArrivalRadius,
 } from '@domain/cancellation';
 import type {Order} from '@domain/order';
-import {
-  findCurrentStop,
-  getNextDriverAction,
-  isActiveStatus,
-} from '@domain/orderStatus';
+import {getNextDriverAction} from '@domain/orderStatus';
 import {getDistanceMeters} from '@/entities/position/model/distance';
-
-export type OrderStep = CallableInput<'advanceStatus'>;
-
-/** The step that the driver completes next, or null when the order is not active. */
-export function getCurrentStep(order: Order): OrderStep | null {
-  const stop = findCurrentStop(order);
-  return stop && isActiveStatus(order.status)
-    ? {
-        orderId: order.id,
-        expectedStatus: order.status,
-        expectedStopSeq: stop.seq,
-      }
-    : null;
-}
 
 /** The sheet that must confirm the current step, or null when the step needs no confirmation. */
 export function getConfirmationRoute(

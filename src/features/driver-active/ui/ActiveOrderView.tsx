@@ -1,10 +1,8 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Order} from '@domain/order';
 import {findCurrentStop, getNextDriverAction} from '@domain/orderStatus';
 import {useOrderContacts} from '@/entities/order/model/orderHooks';
-import {getServiceContext} from '@/entities/order/model/orderText';
 import {DriverAmounts} from '@/entities/order/ui/DriverAmounts';
 import {ServiceDetails} from '@/entities/order/ui/ServiceDetails';
 import {ServiceDetailsLink} from '@/entities/order/ui/ServiceDetailsLink';
@@ -61,12 +59,11 @@ export function ActiveOrderView({order}: {order: Order}): ReactElement | null {
       <Divider />
       <CustomerRow order={order} phone={contacts?.customerPhone} />
       <CashToCollect amount={order.cashAmount} />
+      {/* The key restarts the button's delay at each step. */}
       <AdvanceButton
+        key={`${action}-${stop.seq}`}
         order={order}
-        label={t(`driver.active.action.${action}`, {
-          context: getServiceContext(order.serviceType),
-        })}
-        trailingIcon={action === 'next_stop' ? ArrowRight : undefined}
+        action={action}
       />
     </MapScreen>
   );

@@ -1,73 +1,50 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {Order} from '@domain/order';
-import {useCallable} from '@/shared/api/useCallable';
+import type {DriverAction} from '@domain/orderStatus';
+import {getServiceContext} from '@/entities/order/model/orderText';
 import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
-import {Button, type ButtonProps} from '@/shared/ui/Button';
 import {ErrorNotice} from '@/shared/ui/Notice';
-import {
-  getConfirmationRoute,
-  getCurrentStep,
-  type OrderStep,
-} from '../model/orderSteps';
+import {getConfirmationRoute} from '../model/orderSteps';
+import {useOrderStep} from '../model/useOrderStep';
+import {DelayedButton} from './DelayedButton';
 
-const STEP_LOCK_MS = 800;
-
-interface AdvanceButtonProps extends Pick<
-  ButtonProps,
-  'label' | 'trailingIcon'
-> {
+interface AdvanceButtonProps {
   order: Order;
-  /** True inside the sheet that confirms the step. */
-  isConfirmation?: boolean;
+  action: DriverAction;
 }
 
-function StepButton({
+/** Completes the order's current step, or opens the sheet that confirms it. */
+export function AdvanceButton({
   order,
-  step,
-  isConfirmation,
-  ...buttonProps
-}: AdvanceButtonProps & {step: OrderStep}): ReactElement {
+  action,
+}: AdvanceButtonProps): ReactElement {
+  const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {call, isLoading, error} = useCallable('advanceStatus');
-  const [isLocked, setIsLocked] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsLocked(false), STEP_LOCK_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const {completeStep, isLoading, error} = useOrderStep(order);
 
   function handlePress(): void {
-    const confirmationRoute = !isConfirmation && getConfirmationRoute(order);
+    const confirmationRoute = getConfirmationRoute(order);
     if (confirmationRoute) {
       navigation.navigate(confirmationRoute);
     } else {
-      call(step);
+      completeStep();
     }
   }
 
   return (
     <>
       <ErrorNotice error={error} />
-      <Button
-        {...buttonProps}
+      <DelayedButton
         requiresConnection
         isLoading={isLoading}
-        isDisabled={isLocked}
+        label={t(`driver.active.action.${action}`, {
+          context: getServiceContext(order.serviceType),
+        })}
+        trailingIcon={action === 'next_stop' ? ArrowRight : undefined}
         onPress={handlePress}
       />
     </>
-  );
-}
-
-/**
- * Completes the order's current step. Each step mounts its own button, which is disabled for
- * STEP_LOCK_MS, so the second tap of a double tap cannot reach the next step after a fast reply.
- */
-export function AdvanceButton(props: AdvanceButtonProps): ReactElement | null {
-  const step = getCurrentStep(props.order);
-  return (
-    step && (
-      <StepButton key={Object.values(step).join()} step={step} {...props} />
-    )
   );
 }

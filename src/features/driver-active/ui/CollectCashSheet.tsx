@@ -3,18 +3,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getNextDriverAction} from '@domain/orderStatus';
 import {formatEgp} from '@/shared/i18n/format';
-import type {ScreenProps} from '@/shared/navigation/routes';
 import {Amount} from '@/shared/ui/Amount';
-import {Button} from '@/shared/ui/Button';
 import {Inset} from '@/shared/ui/Card';
-import {Sheet, SheetHeader} from '@/shared/ui/Sheet';
+import {SheetHeader} from '@/shared/ui/Sheet';
 import {Caption} from '@/shared/ui/Text';
 import {useSheetOrder} from '../model/useSheetOrder';
-import {AdvanceButton} from './AdvanceButton';
+import {ConfirmStepSheet} from './ConfirmStepSheet';
 
-export function CollectCashSheet({
-  navigation,
-}: ScreenProps<'CollectCash'>): ReactElement | null {
+export function CollectCashSheet(): ReactElement | null {
   const {t} = useTranslation();
   const order = useSheetOrder(
     activeOrder => getNextDriverAction(activeOrder) === 'delivered',
@@ -24,7 +20,11 @@ export function CollectCashSheet({
     return null;
   }
   return (
-    <Sheet onClose={navigation.goBack}>
+    <ConfirmStepSheet
+      order={order}
+      confirmLabel={t('driver.cash.confirm', {
+        amount: formatEgp(order.cashAmount),
+      })}>
       <SheetHeader
         icon={Banknote}
         tone="positive"
@@ -45,16 +45,6 @@ export function CollectCashSheet({
           </Caption>
         )}
       </Inset>
-      <AdvanceButton
-        isConfirmation
-        order={order}
-        label={t('driver.cash.confirm', {amount: formatEgp(order.cashAmount)})}
-      />
-      <Button
-        variant="secondary"
-        label={t('driver.notYet')}
-        onPress={navigation.goBack}
-      />
-    </Sheet>
+    </ConfirmStepSheet>
   );
 }

@@ -6,12 +6,10 @@ import {CANCELLATION_FEE} from '@domain/limits';
 import {getNextDriverAction} from '@domain/orderStatus';
 import {useDistanceMeters} from '@/entities/position/model/distance';
 import {formatDistance, formatEgp} from '@/shared/i18n/format';
-import type {ScreenProps} from '@/shared/navigation/routes';
-import {Button} from '@/shared/ui/Button';
-import {Sheet, SheetHeader} from '@/shared/ui/Sheet';
+import {SheetHeader} from '@/shared/ui/Sheet';
 import {Text} from '@/shared/ui/Text';
 import {useSheetOrder} from '../model/useSheetOrder';
-import {AdvanceButton} from './AdvanceButton';
+import {ConfirmStepSheet} from './ConfirmStepSheet';
 
 function ArrivalHeader({pickup}: {pickup: Coordinates}): ReactElement {
   const {t} = useTranslation();
@@ -33,9 +31,7 @@ function ArrivalHeader({pickup}: {pickup: Coordinates}): ReactElement {
   );
 }
 
-export function ConfirmArrivalSheet({
-  navigation,
-}: ScreenProps<'ConfirmArrival'>): ReactElement | null {
+export function ConfirmArrivalSheet(): ReactElement | null {
   const {t} = useTranslation();
   const order = useSheetOrder(
     activeOrder => getNextDriverAction(activeOrder) === 'arrived',
@@ -45,21 +41,11 @@ export function ConfirmArrivalSheet({
     return null;
   }
   return (
-    <Sheet onClose={navigation.goBack}>
+    <ConfirmStepSheet order={order} confirmLabel={t('driver.arrival.confirm')}>
       <ArrivalHeader pickup={order.pickup} />
       <Text color="textSecondary">
         {t('driver.arrival.body', {fee: formatEgp(CANCELLATION_FEE)})}
       </Text>
-      <AdvanceButton
-        isConfirmation
-        order={order}
-        label={t('driver.arrival.confirm')}
-      />
-      <Button
-        variant="secondary"
-        label={t('driver.notYet')}
-        onPress={navigation.goBack}
-      />
-    </Sheet>
+    </ConfirmStepSheet>
   );
 }

@@ -1,9 +1,14 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act} from '@testing-library/react-native';
+import type {Offer} from '@domain/offer';
+import type {Order} from '@domain/order';
 import {useDriverProfileStore} from '@/entities/driver/model/driverStore';
 import {useDriverOfferStore} from '@/entities/offer/model/driverOfferStore';
 import {usePositionStore} from '@/entities/position/model/positionStore';
 import {useRequestStore} from '@/features/driver-requests/model/requestStore';
-import type {PermissionStatus} from '@/shared/services/deviceServices';
+import type {
+  PermissionStatus,
+  Position,
+} from '@/shared/services/deviceServices';
 import {
   buildOwnDriverProfile,
   PICKUP_POSITION,
@@ -11,18 +16,27 @@ import {
 import {buildUser} from '../factories/models';
 import {renderScreen} from './renderScreen';
 
+type DriverScreenOptions = Parameters<typeof renderScreen>[1] & {
+  profile?: object;
+  permission?: PermissionStatus;
+  position?: Position | null;
+  requests?: Order[];
+  pendingOffers?: Offer[];
+  rejectedOffers?: Offer[];
+};
+
 /** `renderScreen` for an online driver who is parked at the pickup. */
 export function renderDriverScreen(
   Component,
   {
     profile = {},
-    permission = 'granted' as PermissionStatus,
+    permission = 'granted',
     position = permission === 'granted' ? PICKUP_POSITION : null,
-    requests = undefined,
+    requests,
     pendingOffers = [],
     rejectedOffers = [],
     ...options
-  } = {},
+  }: DriverScreenOptions = {},
 ) {
   useDriverProfileStore.setState({data: buildOwnDriverProfile(profile)});
   usePositionStore.setState({permission, position, isUnavailable: false});
@@ -44,9 +58,4 @@ export function emitProfile(profile) {
   return act(async () =>
     useDriverProfileStore.setState({data: buildOwnDriverProfile(profile)}),
   );
-}
-
-/** Presses a button and waits for the promises that the press resolves. */
-export function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', {name})));
 }

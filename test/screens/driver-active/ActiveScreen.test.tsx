@@ -7,11 +7,8 @@ import {
   buildPositionNorthOfPickup,
 } from '../../factories/driverModels';
 import {buildAssignedOrder, buildDeliveredOrder} from '../../factories/models';
-import {
-  emitPosition,
-  pressButton,
-  renderDriverScreen,
-} from '../renderDriverScreen';
+import {pressButton} from '../formActions';
+import {emitPosition, renderDriverScreen} from '../renderDriverScreen';
 import {advanceTime, emitOrders, getCurrentRoute} from '../renderScreen';
 
 const ENABLE_DELAY_MS = 800;
@@ -105,7 +102,7 @@ describe('confirmation', () => {
 
       await pressButton(label);
 
-      expect(getCurrentRoute().name).toBe(expectedRoute);
+      expect(getCurrentRoute()).toMatchObject({name: expectedRoute});
       expect(callFunction).not.toHaveBeenCalled();
     },
   );

@@ -3,7 +3,8 @@ import {DomainError} from '@domain/errors';
 import {QuoteScreen} from '@/features/driver-requests/ui/QuoteScreen';
 import {buildPositionNorthOfPickup} from '../../factories/driverModels';
 import {buildOffer, buildOrder} from '../../factories/models';
-import {pressButton, renderDriverScreen} from '../renderDriverScreen';
+import {pressButton} from '../formActions';
+import {renderDriverScreen} from '../renderDriverScreen';
 
 const PURCHASE = buildOrder({serviceType: 'purchase', goodsEstimate: 18_000});
 

@@ -2,10 +2,10 @@ import {screen} from '@testing-library/react-native';
 import {DomainError} from '@domain/errors';
 import {RequestsScreen} from '@/features/driver-requests/ui/RequestsScreen';
 import {buildOffer, buildOrder, NOW_MS} from '../../factories/models';
+import {pressButton} from '../formActions';
 import {
   emitPosition,
   emitProfile,
-  pressButton,
   renderDriverScreen,
 } from '../renderDriverScreen';
 import {getCurrentRoute} from '../renderScreen';

@@ -22,12 +22,12 @@ function buildOrderAtDistance(id, distanceMeters) {
 }
 
 function emitNearbyOrders(...orders) {
-  const [, , observer] = subscribeSpy.mock.lastCall;
-  observer.onData(orders);
+  const [, , observer] = subscribeSpy.mock.lastCall ?? [];
+  observer?.onData(orders);
 }
 
 function getRequestIds() {
-  return useRequestStore.getState().data.map(order => order.id);
+  return useRequestStore.getState().data?.map(order => order.id);
 }
 
 beforeEach(() => subscribeSpy.mockClear());

@@ -85,3 +85,24 @@ test('a message notifies in the background, and its press returns to the open ch
   await page.getByRole('button', {name: 'Back'}).click();
   await expect(page.getByText('Ahmed is on the way')).toBeVisible();
 });
+
+test('a wallet adjustment’s notification leaves Tracking for the Wallet tab', async ({
+  openApp,
+}) => {
+  const {customer} = await createChatParticipants();
+  const agent = await createAgent();
+  const page = await openApp(customer);
+  await resumeOrder(page);
+
+  await agent.call('adjustWallet', {
+    idempotencyKey: 'adjustment-1',
+    userId: customer.id,
+    amount: 1_000,
+    reason: 'Late arrival',
+  });
+  await pressNotification(page, 'wallet_adjusted');
+
+  await expect(
+    page.getByRole('heading', {name: 'Wallet', exact: true}),
+  ).toBeVisible();
+});

@@ -120,9 +120,9 @@ test('driver requests and quotes', async ({openApp, t, sample}) => {
     name: t('driver.showRequests'),
   });
   await expect(showRequestsButton).toBeVisible();
-  await captureScreen(page, 'driver-quote-lost');
+  await captureScreen(page, 'driver-quote-rejected');
   await showRequestsButton.click();
-  await captureScreen(page, 'driver-offer-lost');
+  await captureScreen(page, 'driver-offer-rejected');
   await goOffline(page);
   await captureScreen(page, 'driver-requests-disconnected');
 });

@@ -9,7 +9,7 @@ import {useDriverProfileSync} from '@/entities/driver/model/driverStore';
 import {useOutboxSender} from '@/entities/message/model/useOutboxSender';
 import {useDriverOfferSync} from '@/entities/offer/model/driverOfferStore';
 import {useOrderSync} from '@/entities/order/model/useOrderSync';
-import {useActiveTabRedirect} from '@/features/driver-active/model/activeOrder';
+import {useActiveTabRedirect} from '@/features/driver-active/model/useActiveTabRedirect';
 import {ActiveScreen} from '@/features/driver-active/ui/ActiveScreen';
 import {CollectCashSheet} from '@/features/driver-active/ui/CollectCashSheet';
 import {ConfirmArrivalSheet} from '@/features/driver-active/ui/ConfirmArrivalSheet';

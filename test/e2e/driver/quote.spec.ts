@@ -85,7 +85,7 @@ test('shows the parcel photo before the driver quotes', async ({openApp}) => {
   await expect(page.getByLabel('Photo of the parcel')).toBeInViewport();
 });
 
-test('says why an offer was lost', async ({openApp}) => {
+test('says why an offer was rejected', async ({openApp}) => {
   const customer = await createCustomer();
   const driver = await createDriver();
   const order = await createOrder({customer});

@@ -59,6 +59,19 @@ it('explains background location before it requests the permission', () => {
   expect(services.locationService.requestPermission).not.toHaveBeenCalled();
 });
 
+it('requests the precise location', async () => {
+  const {services} = renderDriverScreen(RequestsScreen, {
+    profile: OFFLINE,
+    permission: 'undetermined',
+  });
+
+  await pressButton('Allow location');
+
+  expect(services.locationService.requestPermission).toHaveBeenCalledWith(
+    'precise',
+  );
+});
+
 it('stays offline and shows the cause when going online fails', async () => {
   const callFunction = jest
     .fn()
@@ -94,7 +107,7 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it('removes the notice of a lost offer when it is dismissed', async () => {
+it('removes the notice of a rejected offer when it is dismissed', async () => {
   renderDriverScreen(RequestsScreen, {
     rejectedOffers: [
       buildOffer({closeReason: 'order_expired', closedAt: NOW_MS}),

@@ -2,6 +2,7 @@ import {useCallback, useEffect} from 'react';
 import {create} from 'zustand';
 import {useAppResume} from '@/shared/lib/useAppResume';
 import type {
+  LocationAccuracy,
   PermissionStatus,
   Position,
 } from '@/shared/services/deviceServices';
@@ -23,14 +24,17 @@ export const usePositionStore = create<PositionState>(() => ({
 }));
 
 /** Keeps the permission current, and watches the position while `isWatching` is true. */
-export function usePositionSync(isWatching: boolean): void {
+export function usePositionSync(
+  isWatching: boolean,
+  accuracy?: LocationAccuracy,
+): void {
   const {locationService} = useServices();
   const isGranted = usePositionStore(state => state.permission === 'granted');
   const refreshPermission = useCallback(() => {
     locationService
-      .checkPermission()
+      .checkPermission(accuracy)
       .then(permission => usePositionStore.setState({permission}));
-  }, [locationService]);
+  }, [locationService, accuracy]);
 
   useEffect(refreshPermission, [refreshPermission]);
   useAppResume(refreshPermission);
@@ -51,7 +55,9 @@ export function usePositionSync(isWatching: boolean): void {
 }
 
 /** Returns a function that shows the system prompt, or opens the settings once the prompt is spent. */
-export function useLocationPermissionRequest(): () => Promise<void> {
+export function useLocationPermissionRequest(
+  accuracy?: LocationAccuracy,
+): () => Promise<void> {
   const {locationService, externalApps} = useServices();
 
   return async () => {
@@ -59,7 +65,7 @@ export function useLocationPermissionRequest(): () => Promise<void> {
       await externalApps.openSettings();
     } else {
       usePositionStore.setState({
-        permission: await locationService.requestPermission(),
+        permission: await locationService.requestPermission(accuracy),
       });
     }
   };

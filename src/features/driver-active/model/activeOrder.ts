@@ -1,11 +1,9 @@
-import {useEffect} from 'react';
 import {DAY_MS} from '@domain/limits';
 import type {Order} from '@domain/order';
 import {useAcknowledgementStore} from '@/entities/driver/model/acknowledgementStore';
 import {useLastFinishedOrder} from '@/entities/order/model/useLastFinishedOrder';
 import {useUnfinishedOrders} from '@/entities/order/model/orderHooks';
 import {useIsPastDeadline} from '@/shared/lib/serverClock';
-import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
 
 const MAX_OUTCOME_AGE_MS = DAY_MS;
 
@@ -26,27 +24,4 @@ export function useUnacknowledgedOrder(): Order | undefined {
 
 export function acknowledgeOrdersUntil(timeMs: number): void {
   useAcknowledgementStore.setState({orderAcknowledgedAt: timeMs});
-}
-
-/** Opens the Active tab when the driver gets an order, and when someone else cancels it. */
-export function useActiveTabRedirect(): void {
-  const navigation = useAppNavigation();
-  const activeOrder = useActiveOrder();
-  const finishedOrder = useUnacknowledgedOrder();
-  const acceptedAt = activeOrder?.acceptedAt;
-  const cancelledAt =
-    finishedOrder?.status === 'cancelled' ? finishedOrder.finishedAt : null;
-  const changedAt = acceptedAt ?? cancelledAt;
-
-  useEffect(() => {
-    if (acceptedAt) {
-      acknowledgeOrdersUntil(acceptedAt);
-    }
-  }, [acceptedAt]);
-
-  useEffect(() => {
-    if (changedAt) {
-      navigation.popTo('DriverTabs', {screen: 'Active'});
-    }
-  }, [navigation, changedAt]);
 }

@@ -6,8 +6,8 @@ import {
   type CancelReasonCode,
 } from '@domain/cancellation';
 import type {Order} from '@domain/order';
-import {formatCancelReason} from '@/entities/order/model/orderText';
 import {useCallable} from '@/shared/api/useCallable';
+import {formatReason} from '@/shared/i18n/format';
 import type {ScreenProps} from '@/shared/navigation/routes';
 import {Button} from '@/shared/ui/Button';
 import {ChipGroup} from '@/shared/ui/ChipGroup';
@@ -52,7 +52,7 @@ export function DriverCancelSheet({
         label={t('driver.cancel.reason')}
         options={DRIVER_CANCEL_REASONS}
         value={reason}
-        getOptionLabel={formatCancelReason}
+        getOptionLabel={formatReason}
         onChange={setReason}
       />
       <ErrorNotice error={error} />

@@ -13,7 +13,7 @@ import {Touchable} from '@/shared/ui/Touchable';
 export function LocationWarning(): ReactElement | null {
   const {t} = useTranslation();
   const status = useLocationStatus();
-  const requestPermission = useLocationPermissionRequest();
+  const requestPermission = useLocationPermissionRequest('precise');
 
   if (isPermissionMissing(status)) {
     return (

@@ -2,12 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Order} from '@domain/order';
-import {
-  formatCancelReason,
-  getServiceContext,
-} from '@/entities/order/model/orderText';
+import {getServiceContext} from '@/entities/order/model/orderText';
 import {DriverAmounts} from '@/entities/order/ui/DriverAmounts';
 import {OrderSummary} from '@/entities/order/ui/OrderSummary';
+import {formatReason} from '@/shared/i18n/format';
 import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
@@ -48,9 +46,7 @@ function CancelledState({order}: {order: Order}): ReactElement {
         <OrderSummary
           order={order}
           subtitle={
-            order.cancelReason
-              ? formatCancelReason(order.cancelReason)
-              : undefined
+            order.cancelReason ? formatReason(order.cancelReason) : undefined
           }
         />
       </Card>

@@ -6,7 +6,8 @@ import {useOfflineOnPermissionLoss} from './useOfflineOnPermissionLoss';
 
 /** Watches an approved driver's position, and shares it while the driver is online. */
 export function useLocationSharing(): void {
-  usePositionSync(useDriverProfileStore(({data}) => data?.approved === true));
+  const isApproved = useDriverProfileStore(({data}) => data?.approved === true);
+  usePositionSync(isApproved, 'precise');
   useLocationReporting();
   useBackgroundLocation();
   useOfflineOnPermissionLoss();

@@ -7,7 +7,7 @@ import type {Order} from '@domain/order';
 import {createAmountInputSchema} from '@domain/schemas/fields';
 import {etaMinutesSchema, priceSchema} from '@domain/schemas/orders';
 import {getDistanceMeters} from '@/entities/position/model/distance';
-import {useCallable, useIdempotencyKey} from '@/shared/api/useCallable';
+import {useIdempotentCallable} from '@/shared/api/useIdempotentCallable';
 import {useSchemaForm, type SchemaForm} from '@/shared/lib/useSchemaForm';
 import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
 
@@ -45,8 +45,7 @@ function suggestEtaMinutes(distanceMeters: number): number {
 
 export function useQuoteForm(order: Order): QuoteFormState {
   const navigation = useAppNavigation();
-  const {call, isLoading, error} = useCallable('createOffer');
-  const {idempotencyKey} = useIdempotencyKey();
+  const {call, isLoading, error} = useIdempotentCallable('createOffer');
   const {control, handleSubmit} = useSchemaForm(quoteSchema, {
     price: '',
     etaMinutes: String(
@@ -58,11 +57,7 @@ export function useQuoteForm(order: Order): QuoteFormState {
   const price = parseAmount(useWatch({control, name: 'price'})).amount;
 
   const sendOffer = handleSubmit(async quote => {
-    const {isSuccess} = await call({
-      ...quote,
-      idempotencyKey,
-      orderId: order.id,
-    });
+    const {isSuccess} = await call({...quote, orderId: order.id});
     // An acceptance that overtakes the reply has already closed this screen.
     if (isSuccess && navigation.isFocused()) {
       navigation.goBack();

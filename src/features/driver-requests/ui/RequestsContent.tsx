@@ -45,7 +45,7 @@ function NoLocationState({
   cause: 'undetermined' | 'denied' | 'unavailable';
 }): ReactElement {
   const {t} = useTranslation();
-  const requestPermission = useLocationPermissionRequest();
+  const requestPermission = useLocationPermissionRequest('precise');
   const illustration = (
     <IconTile icon={MapPinOff} tone="accent" size={128} isRound />
   );

@@ -4,9 +4,9 @@ import {getDriverStatus} from '@/entities/driver/model/driverStatus';
 import {useDriverProfileStore} from '@/entities/driver/model/driverStore';
 import {LiveContent} from '@/shared/ui/LiveContent';
 import {Screen} from '@/shared/ui/Screen';
-import {useLostOffer} from '../model/lostOffer';
+import {useLastRejectedOffer} from '../model/rejectedOffer';
 import {useOnlineToggle} from '../model/useOnlineToggle';
-import {LostOfferNotice} from './LostOfferNotice';
+import {RejectedOfferNotice} from './RejectedOfferNotice';
 import {OnlinePanel} from './OnlinePanel';
 import {RequestsContent} from './RequestsContent';
 
@@ -14,13 +14,13 @@ export function RequestsScreen(): ReactElement {
   const {t} = useTranslation();
   const profile = useDriverProfileStore();
   const toggle = useOnlineToggle();
-  const lostOffer = useLostOffer();
+  const rejectedOffer = useLastRejectedOffer();
 
   return (
     <Screen
       title={t('common.tabs.requests')}
       headerContent={profile.data?.approved && <OnlinePanel toggle={toggle} />}
-      footer={lostOffer && <LostOfferNotice offer={lostOffer} />}>
+      footer={rejectedOffer && <RejectedOfferNotice offer={rejectedOffer} />}>
       <LiveContent source={profile}>
         {data => (
           <RequestsContent status={getDriverStatus(data)} toggle={toggle} />

@@ -8,7 +8,7 @@ import {EmptyState} from '@/shared/ui/EmptyState';
 import {StateIllustration} from '@/shared/ui/illustrations/StateIllustration';
 import {LiveContent} from '@/shared/ui/LiveContent';
 import {Screen} from '@/shared/ui/Screen';
-import {describeLostOffer} from '../model/lostOffer';
+import {describeRejectedOffer} from '../model/rejectedOffer';
 import {useRequestStore} from '../model/requestStore';
 
 /** Why no request at all can load for this driver, or undefined when requests can load. */
@@ -40,7 +40,7 @@ export function UnavailableRequest({orderId}: {orderId: string}): ReactElement {
   const rejectedOffer = useOwnRejectedOffer(orderId);
   const blockingReason = useBlockingReason();
   const text = rejectedOffer
-    ? describeLostOffer(rejectedOffer)
+    ? describeRejectedOffer(rejectedOffer)
     : {
         title: t('driver.quote.unavailableTitle'),
         body: blockingReason ?? t('driver.quote.unavailableBody'),

@@ -1,4 +1,5 @@
 import Headset from 'lucide-react-native/icons/headset';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Order} from '@domain/order';
@@ -9,7 +10,7 @@ import {TripCards} from '@/entities/order/ui/TripCards';
 import type {ScreenProps} from '@/shared/navigation/routes';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
-import {Divider} from '@/shared/ui/Layout';
+import {Divider, Row} from '@/shared/ui/Layout';
 import {Screen, ScrollContent} from '@/shared/ui/Screen';
 import {Caption} from '@/shared/ui/Text';
 
@@ -41,14 +42,27 @@ export function DriverOrderScreen({
         <Screen
           title={t('order.title', {orderCode: order.orderCode})}
           footer={
-            <Button
-              variant="secondary"
-              icon={Headset}
-              label={t('driver.getHelp')}
-              onPress={() =>
-                navigation.navigate('NewTicket', {orderId, topic: 'order_help'})
-              }
-            />
+            <Row gap="sm">
+              <Button
+                isFlexible
+                variant="secondary"
+                icon={MessageCircle}
+                label={t('common.chat')}
+                onPress={() => navigation.navigate('Chat', {orderId})}
+              />
+              <Button
+                isFlexible
+                variant="secondary"
+                icon={Headset}
+                label={t('driver.getHelp')}
+                onPress={() =>
+                  navigation.navigate('NewTicket', {
+                    orderId,
+                    topic: 'order_help',
+                  })
+                }
+              />
+            </Row>
           }>
           <ScrollContent>
             <Card>

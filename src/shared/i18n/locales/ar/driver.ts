@@ -33,7 +33,7 @@ export const driver: Translation<typeof english> = {
   },
   location: {
     title: 'شغّل الموقع',
-    body: 'بنستخدمه عشان نوريك الطلبات في حدود 5 كم، وعشان العميل يتابع طلبه. بنشاركه وإنت أونلاين بس، حتى لو الشاشة مقفولة أو فاتح تطبيق تاني.',
+    body: 'بنستخدم موقعك الدقيق عشان نوريك الطلبات في حدود 5 كم، وعشان العميل يتابع طلبه. بنشاركه وإنت أونلاين بس، حتى لو الشاشة مقفولة أو فاتح تطبيق تاني.',
     action: {undetermined: 'اسمح بالموقع', denied: 'افتح الإعدادات'},
     unavailableTitle: 'مش عارفين نحدد مكانك',
     unavailableBody: 'اتأكد إن الموقع شغّال من إعدادات موبايلك.',
@@ -62,8 +62,8 @@ export const driver: Translation<typeof english> = {
     own: 'عرضك: {{amount}}',
     withdraw: 'اسحب العرض',
     waiting: 'العميل بيختار. لو عايز تغيّر سعرك، اسحب العرض ده وابعت غيره.',
-    lostTitle: 'عرضك بـ {{amount}} اتقفل',
-    lostReason: {
+    rejectedTitle: 'عرضك بـ {{amount}} اتقفل',
+    rejectedReason: {
       other_offer_accepted: 'العميل اختار كابتن تاني.',
       order_cancelled: 'العميل لغى الطلب.',
       order_expired: 'الوقت خلص قبل ما العميل يختار.',

@@ -26,7 +26,7 @@ export const driver = {
   },
   location: {
     title: 'Turn on location',
-    body: 'We use it to show you requests within 5 km, and to let customers follow their order. It’s shared only while you’re online, even with the screen off or another app open.',
+    body: 'We use your precise location to show you requests within 5 km, and to let customers follow their order. It’s shared only while you’re online, even with the screen off or another app open.',
     action: {undetermined: 'Allow location', denied: 'Open settings'},
     unavailableTitle: 'We can’t find your location',
     unavailableBody:
@@ -57,8 +57,8 @@ export const driver = {
     withdraw: 'Withdraw',
     waiting:
       'The customer is choosing. To change your price, withdraw this offer and send another.',
-    lostTitle: 'Your {{amount}} offer has closed',
-    lostReason: {
+    rejectedTitle: 'Your {{amount}} offer has closed',
+    rejectedReason: {
       other_offer_accepted: 'The customer chose another captain.',
       order_cancelled: 'The customer cancelled the request.',
       order_expired: 'The customer didn’t choose in time.',

@@ -9,7 +9,7 @@ import {getServerNowMs} from '@/shared/lib/serverClock';
 const MAX_NOTICE_AGE_MS = HOUR_MS;
 
 /** The offer rejected last, while it is recent and the driver has not dismissed it. */
-export function useLostOffer(): Offer | undefined {
+export function useLastRejectedOffer(): Offer | undefined {
   const acknowledgedAt = useAcknowledgementStore(
     state => state.offerAcknowledgedAt,
   );
@@ -22,11 +22,11 @@ export function useLostOffer(): Offer | undefined {
   });
 }
 
-export function dismissLostOffer({closedAt}: Offer): void {
+export function dismissRejectedOffer({closedAt}: Offer): void {
   useAcknowledgementStore.setState({offerAcknowledgedAt: closedAt ?? 0});
 }
 
-export function describeLostOffer({price, closeReason}: Offer): {
+export function describeRejectedOffer({price, closeReason}: Offer): {
   title: string;
   body: string;
 } {
@@ -35,7 +35,7 @@ export function describeLostOffer({price, closeReason}: Offer): {
       ? closeReason
       : 'other_offer_accepted';
   return {
-    title: i18n.t('driver.offer.lostTitle', {amount: formatEgp(price)}),
-    body: i18n.t(`driver.offer.lostReason.${reason}`),
+    title: i18n.t('driver.offer.rejectedTitle', {amount: formatEgp(price)}),
+    body: i18n.t(`driver.offer.rejectedReason.${reason}`),
   };
 }

@@ -7,11 +7,14 @@ import {IconTile} from '@/shared/ui/Icon';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Column} from '@/shared/ui/Layout';
 import {ListRow} from '@/shared/ui/ListRow';
-import {describeLostOffer, dismissLostOffer} from '../model/lostOffer';
+import {
+  describeRejectedOffer,
+  dismissRejectedOffer,
+} from '../model/rejectedOffer';
 
-export function LostOfferNotice({offer}: {offer: Offer}): ReactElement {
+export function RejectedOfferNotice({offer}: {offer: Offer}): ReactElement {
   const {t} = useTranslation();
-  const {title, body} = describeLostOffer(offer);
+  const {title, body} = describeRejectedOffer(offer);
 
   return (
     <Column role="status" aria-live="polite">
@@ -25,7 +28,7 @@ export function LostOfferNotice({offer}: {offer: Offer}): ReactElement {
             variant="plain"
             icon={X}
             label={t('common.dismiss')}
-            onPress={() => dismissLostOffer(offer)}
+            onPress={() => dismissRejectedOffer(offer)}
           />
         }
       />

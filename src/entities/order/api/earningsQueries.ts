@@ -1,7 +1,6 @@
 import {
   count,
   getAggregateFromServer,
-  orderBy,
   query,
   sum,
   where,
@@ -31,17 +30,6 @@ function createDeliveredOrdersQuery(
     getOrdersRef(firestore),
     where('driverId', '==', driverId),
     where('status', '==', 'delivered'),
-  );
-}
-
-/** The driver's delivered orders, latest delivery first. */
-export function createDeliveryHistoryQuery(
-  firestore: Firestore,
-  driverId: string,
-): Query<OrderDocument> {
-  return query(
-    createDeliveredOrdersQuery(firestore, driverId),
-    orderBy('finishedAt', 'desc'),
   );
 }
 

@@ -1,20 +1,21 @@
+import {useEffect} from 'react';
 import type {Order} from '@domain/order';
-import {createDeliveryHistoryQuery} from '@/entities/order/api/earningsQueries';
 import {useOwnOrders} from '@/entities/order/model/orderHooks';
-import {useCurrentUser} from '@/entities/session/model/sessionStore';
-import {useFirestore} from '@/shared/api/collections';
-import {usePagedQuery, type PagedData} from '@/shared/api/liveData';
+import type {PagedData} from '@/shared/api/liveData';
 
-/** The driver's delivered orders. The ones saved on the device show until the server answers. */
+/** The delivered ones among the driver's own orders, which the session already listens to. */
 export function useDeliveryHistory(): PagedData<Order> {
-  const history = usePagedQuery(
-    createDeliveryHistoryQuery(useFirestore(), useCurrentUser().id),
-  );
-  const savedOrders = (useOwnOrders().data ?? [])
-    .filter(order => order.status === 'delivered')
-    .sort((left, right) => (right.finishedAt ?? 0) - (left.finishedAt ?? 0));
+  const orders = useOwnOrders();
+  const {hasMore, loadMore} = orders;
+  const deliveries = orders.data?.filter(({status}) => status === 'delivered');
+  // A page of cancelled orders does not mean an empty history.
+  const needsNextPage = hasMore && deliveries?.length === 0;
 
-  return history.data || history.error || savedOrders.length === 0
-    ? history
-    : {...history, data: savedOrders};
+  useEffect(() => {
+    if (needsNextPage) {
+      loadMore();
+    }
+  }, [needsNextPage, loadMore]);
+
+  return {...orders, data: needsNextPage ? undefined : deliveries};
 }

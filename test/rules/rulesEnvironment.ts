@@ -18,7 +18,7 @@ import {CALLERS, DOCUMENTS, ROLES_BY_USER_ID, type Caller} from './rulesData';
 let environment: RulesTestEnvironment;
 const clients: Partial<Record<Caller, Firestore>> = {};
 
-export async function writeDocuments(documents: Record<string, DocumentData>) {
+async function writeDocuments(documents: Record<string, DocumentData>) {
   await environment.withSecurityRulesDisabled(async context => {
     const firestore = context.firestore();
     const batch = writeBatch(firestore);

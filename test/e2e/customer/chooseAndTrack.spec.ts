@@ -94,6 +94,26 @@ test('acceptance check 7: delivery leaves a balance of 50, nothing held, and ope
   await expectWallet(customer, {balance: 5_000, held: 0});
 });
 
+test('a top-up from the accept sheet lets the wallet pay the whole price', async ({
+  openApp,
+}) => {
+  const {customer, driver, order} = await createFundedOrder({
+    status: 'open',
+    paymentMode: 'wallet_full',
+  });
+  await createOffer(driver, order, {price: 25_000});
+  const page = await openApp(customer);
+  await openOrderCard(page, order);
+  await page.getByRole('button', {name: 'Accept Ahmed Hassan'}).click();
+
+  await page.getByRole('button', {name: 'Top up'}).click();
+  await page.getByRole('button', {name: 'Top up 50 EGP'}).click();
+  await page.getByRole('button', {name: 'Done'}).click();
+  await page.getByRole('button', {name: 'Accept for 250 EGP'}).click();
+
+  await expectWallet(customer, {balance: 25_000, held: 25_000});
+});
+
 test('Tracking follows the driver’s position', async ({openApp}) => {
   const {customer, driver, order} = await createFundedOrder({
     status: 'in_progress',

@@ -7,7 +7,7 @@ import {
 import {db} from '../../../dev/emulatorAdmin';
 import * as accounts from '../../../dev/factories/accounts';
 
-export function getProjectLanguage() {
+function getProjectLanguage() {
   return test.info().project.use.locale as Language;
 }
 

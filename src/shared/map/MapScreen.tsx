@@ -1,7 +1,7 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {createShadow, RADIUS, SIZE, SPACING} from '../theme/tokens';
+import {SPACING} from '../theme/tokens';
 import {useColors, useIsDarkTheme} from '../theme/useColors';
 import {Column, Row} from '../ui/Layout';
 import {OfflineBanner} from '../ui/OfflineBanner';
@@ -54,29 +54,7 @@ export function MapScreen({
   );
 }
 
-/** A rounded label that floats over the map. */
-export function MapPill({children}: {children: ReactNode}): ReactElement {
-  const colors = useColors();
-  return (
-    <Row
-      gap="sm"
-      style={[
-        styles.pill,
-        createShadow(colors),
-        {backgroundColor: colors.card},
-      ]}>
-      {children}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   overlay: {paddingHorizontal: SPACING.lg, pointerEvents: 'box-none'},
   topBar: {pointerEvents: 'box-none'},
-  pill: {
-    flexShrink: 1,
-    minHeight: SIZE.touchTarget,
-    paddingHorizontal: 14,
-    borderRadius: RADIUS.full,
-  },
 });

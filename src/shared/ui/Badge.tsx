@@ -8,7 +8,7 @@ import {Icon} from './Icon';
 import {Row} from './Layout';
 import {Text} from './Text';
 
-export const MAX_BADGE_COUNT = 9;
+const MAX_BADGE_COUNT = 9;
 
 interface BadgeProps {
   label: string;

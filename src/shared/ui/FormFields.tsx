@@ -23,11 +23,10 @@ interface FormFieldProps<
   name: FieldPath<Values>;
 }
 
-/** A TextField bound to react-hook-form. It shows the schema's error, or else `errorText`. */
+/** A TextField bound to react-hook-form. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
-  errorText,
   ...props
 }: FormFieldProps<Values, Output>): ReactElement {
   useLanguage();
@@ -42,7 +41,7 @@ export function FormTextField<Values extends FieldValues, Output>({
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
-      errorText={translateFieldError(fieldState.error?.message) ?? errorText}
+      errorText={translateFieldError(fieldState.error?.message)}
       {...props}
     />
   );

@@ -1,4 +1,3 @@
-import {isCancelReasonCode} from '@domain/cancellation';
 import type {OrderStatus, ServiceType, StopKind} from '@domain/order';
 import {i18n} from '@/shared/i18n/i18n';
 
@@ -25,10 +24,4 @@ export function formatStopKind(
   return i18n.t(`order.stopKind.${kind}`, {
     context: getServiceContext(serviceType),
   });
-}
-
-export function formatCancelReason(reason: string): string {
-  return isCancelReasonCode(reason)
-    ? i18n.t(`order.cancelReason.${reason}`)
-    : reason;
 }

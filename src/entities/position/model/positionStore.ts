@@ -1,5 +1,6 @@
 import {useCallback, useEffect} from 'react';
 import {create} from 'zustand';
+import {calculateDistanceMeters} from '@domain/geo';
 import {useAppResume} from '@/shared/lib/useAppResume';
 import type {
   LocationAccuracy,
@@ -7,6 +8,9 @@ import type {
   Position,
 } from '@/shared/services/deviceServices';
 import {useServices} from '@/shared/services/ServicesContext';
+
+/** A smaller change is GPS noise, which would keep the map's marker animating. */
+const MIN_MOVEMENT_METERS = 5;
 
 interface PositionState {
   /** Null until it has been checked. */
@@ -22,6 +26,16 @@ export const usePositionStore = create<PositionState>(() => ({
   position: null,
   isUnavailable: false,
 }));
+
+function storePosition(position: Position): void {
+  const previousPosition = usePositionStore.getState().position;
+  if (
+    !previousPosition ||
+    calculateDistanceMeters(previousPosition, position) >= MIN_MOVEMENT_METERS
+  ) {
+    usePositionStore.setState({position, isUnavailable: false});
+  }
+}
 
 /** Keeps the permission current, and watches the position while `isWatching` is true. */
 export function usePositionSync(
@@ -43,9 +57,8 @@ export function usePositionSync(
     if (!isGranted || !isWatching) {
       return undefined;
     }
-    const stopWatching = locationService.watchPosition(
-      position => usePositionStore.setState({position, isUnavailable: false}),
-      () => usePositionStore.setState({position: null, isUnavailable: true}),
+    const stopWatching = locationService.watchPosition(storePosition, () =>
+      usePositionStore.setState({position: null, isUnavailable: true}),
     );
     return () => {
       stopWatching();

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Order} from '@domain/order';
-import {MapPill} from '@/shared/map/MapScreen';
+import {MapPill} from '@/shared/map/MapPill';
 import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
 import {Icon} from '@/shared/ui/Icon';
 import {ServiceIllustration} from '@/shared/ui/illustrations/ServiceIllustration';

@@ -5,7 +5,7 @@ import {StyleSheet} from 'react-native';
 import {useCurrentUser} from '@/entities/session/model/sessionStore';
 import {useOwnWallet} from '@/entities/wallet/model/walletHooks';
 import {formatEgp} from '@/shared/i18n/format';
-import {MapPill} from '@/shared/map/MapScreen';
+import {MapPill} from '@/shared/map/MapPill';
 import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
 import {createShadow, RADIUS, SIZE} from '@/shared/theme/tokens';
 import {useColors} from '@/shared/theme/useColors';

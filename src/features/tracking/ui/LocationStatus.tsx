@@ -7,7 +7,7 @@ import {MINUTE_MS} from '@domain/limits';
 import {useDriverLocation} from '@/entities/order/model/orderHooks';
 import {useIsOffline} from '@/shared/lib/connection';
 import {useServerNowMs} from '@/shared/lib/serverClock';
-import {MapPill} from '@/shared/map/MapScreen';
+import {MapPill} from '@/shared/map/MapPill';
 import {RADIUS} from '@/shared/theme/tokens';
 import {useColors} from '@/shared/theme/useColors';
 import {Icon} from '@/shared/ui/Icon';

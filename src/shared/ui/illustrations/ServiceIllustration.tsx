@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
-import Svg, {Circle, Path, Rect} from 'react-native-svg';
+import {Circle, Path, Rect} from 'react-native-svg';
 import type {ServiceType} from '@domain/order';
 import {ILLUSTRATION_COLORS as COLORS} from '@/shared/theme/colors';
+import {IllustrationCanvas} from './IllustrationCanvas';
 
 function Wheel({x}: {x: number}): ReactElement {
   return (
@@ -68,28 +69,6 @@ const SHAPES: Record<ServiceType, ReactElement> = {
     </>
   ),
 };
-
-/** The 96 × 72 canvas of every illustration. */
-export function IllustrationCanvas({
-  width,
-  children,
-}: {
-  width: number;
-  children: ReactElement;
-}): ReactElement {
-  return (
-    <Svg
-      aria-hidden
-      width={width}
-      height={width * 0.75}
-      viewBox="0 0 96 72"
-      fill="none"
-      strokeLinecap="round"
-      strokeLinejoin="round">
-      {children}
-    </Svg>
-  );
-}
 
 export function ServiceIllustration({
   serviceType,

@@ -4,7 +4,7 @@ import {Circle, Path, Rect} from 'react-native-svg';
 import {ILLUSTRATION_COLORS as COLORS} from '@/shared/theme/colors';
 import {RADIUS} from '@/shared/theme/tokens';
 import {useColors} from '@/shared/theme/useColors';
-import {IllustrationCanvas} from './ServiceIllustration';
+import {IllustrationCanvas} from './IllustrationCanvas';
 
 const SHAPES = {
   receipt: (

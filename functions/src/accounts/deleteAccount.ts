@@ -9,6 +9,7 @@ import {
   type TransactionContext,
 } from '../database/transaction';
 import {takeDriverOffline} from '../drivers/takeDriverOffline';
+import {isUnfinishedOrder} from '../orders/orderState';
 import {completeDeletion} from './completeDeletion';
 
 function createUnfinishedOrderError(userId: string): DomainError {
@@ -23,13 +24,12 @@ async function assertCustomerDeletable(
   tx: TransactionContext,
   userId: string,
 ): Promise<void> {
-  const unfinishedOrders = await tx.transaction.get(
+  const orders = await tx.transaction.get(
     tx.orders
       .where('customerId', '==', userId)
-      .where('isFinished', '==', false)
-      .limit(1),
+      .where('isFinished', '==', false),
   );
-  if (!unfinishedOrders.empty) {
+  if (orders.docs.some(doc => isUnfinishedOrder(doc.data(), tx.nowMs))) {
     throw createUnfinishedOrderError(userId);
   }
   const pendingTopUps = await tx.transaction.get(

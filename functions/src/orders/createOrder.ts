@@ -1,3 +1,4 @@
+import {FieldPath} from 'firebase-admin/firestore';
 import type {CallableInput, CallableResult} from '@domain/callables';
 import {DomainError} from '@domain/errors';
 import {MAX_UNFINISHED_ORDER_COUNT} from '@domain/limits';
@@ -23,6 +24,7 @@ import {
   buildNewOrder,
   generateUnusedOrderCode,
 } from './newOrder';
+import {isUnfinishedOrder} from './orderState';
 
 /** Drops the finished orders once the list is full. A finished order stays finished, so the read takes no lock. */
 async function pruneOrderIds(
@@ -32,13 +34,12 @@ async function pruneOrderIds(
   if (orderIds.length < MAX_UNFINISHED_ORDER_COUNT) {
     return orderIds;
   }
-  const snapshots = await tx.db.getAll(
-    ...orderIds.map(orderId => tx.orders.doc(orderId)),
-    {fieldMask: ['isFinished']},
-  );
-  return snapshots
-    .filter(snapshot => snapshot.get('isFinished') === false)
-    .map(snapshot => snapshot.id);
+  const {docs} = await tx.orders
+    .where(FieldPath.documentId(), 'in', orderIds)
+    .get();
+  return docs
+    .filter(doc => isUnfinishedOrder(doc.data(), tx.nowMs))
+    .map(doc => doc.id);
 }
 
 export async function createOrder(

@@ -1,6 +1,10 @@
 import {DomainError} from '@domain/errors';
 import type {ActiveStatus, Order, OrderDocument} from '@domain/order';
-import {getEffectiveStatus, isActiveStatus} from '@domain/orderStatus';
+import {
+  getEffectiveStatus,
+  isActiveStatus,
+  isFinishedStatus,
+} from '@domain/orderStatus';
 
 /** An active order, whose acceptance fields are therefore set. */
 export interface AssignedOrder extends OrderDocument {
@@ -13,6 +17,11 @@ export interface AssignedOrder extends OrderDocument {
 
 export function isAssignedOrder(order: OrderDocument): order is AssignedOrder {
   return isActiveStatus(order.status);
+}
+
+/** Unlike the stored `isFinished`, this does not wait for `expireOrders`. */
+export function isUnfinishedOrder(order: Order, nowMs: number): boolean {
+  return !isFinishedStatus(getEffectiveStatus(order, nowMs));
 }
 
 export function assertOrderOpen(order: Order, nowMs: number): void {

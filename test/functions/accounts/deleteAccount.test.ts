@@ -1,5 +1,5 @@
 import {expectRejection, setUpBackend} from '../support/assertions';
-import {dumpDatabase} from '../support/backend';
+import {dumpDatabase, NOW_MS} from '../support/backend';
 import {
   createAgent,
   createCustomer,
@@ -121,6 +121,16 @@ describe('deleteAccount', () => {
     expect((await readDocument(backend.offers.doc(offerId))).status).toBe(
       'withdrawn',
     );
+  });
+
+  it('is not blocked by an open order past expiresAt', async () => {
+    const {customer} = await createOpenOrder(backend);
+
+    const outcome = await getOutcome(
+      customer.call('deleteAccount', {}, {nowMs: NOW_MS + 600_000}),
+    );
+
+    expect(outcome).toBe('ok');
   });
 
   it('succeeds again on a retry', async () => {

@@ -10,6 +10,7 @@ import {
 } from '../support/assertions';
 import {NOW_MS} from '../support/backend';
 import {
+  buildOrderInput,
   buildStops,
   cancelOrder,
   createOpenOrder,
@@ -169,6 +170,16 @@ describe('createOrder', () => {
     await expectRejection(backend, 'ORDER_LIMIT_REACHED', () =>
       createOpenOrder(backend, {customer}),
     );
+  });
+
+  it('does not count orders past expiresAt towards the limit', async () => {
+    const {customer} = await createFiveOpenOrders();
+
+    const {orderId} = await customer.call('createOrder', buildOrderInput(), {
+      nowMs: NOW_MS + 600_000,
+    });
+
+    expect((await readOrder({customer, orderId})).status).toBe('open');
   });
 
   it('allows a sixth order once one of five has finished', async () => {

@@ -173,16 +173,19 @@ describe('a ticket thread', () => {
     await expectNoWrites(backend, () => agent.call('replyToTicket', input));
   });
 
-  it.each(['owner', 'agent'])('can be closed by the %s', async callerName => {
-    const caller = {owner, agent}[callerName];
+  it.each(['owner', 'agent'] as const)(
+    'can be closed by the %s',
+    async callerName => {
+      const caller = {owner, agent}[callerName];
 
-    await caller.call('closeTicket', {ticketId});
+      await caller.call('closeTicket', {ticketId});
 
-    expect(await readTicket(ticketId)).toMatchObject({
-      status: 'closed',
-      closedBy: caller.uid,
-    });
-  });
+      expect(await readTicket(ticketId)).toMatchObject({
+        status: 'closed',
+        closedBy: caller.uid,
+      });
+    },
+  );
 
   it('refuses a reply once it is closed', async () => {
     await agent.call('closeTicket', {ticketId});

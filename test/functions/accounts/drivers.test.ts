@@ -90,7 +90,7 @@ describe('updateDriverLocation', () => {
 
     await driver.call('updateDriverLocation', POSITION, {nowMs});
 
-    expect((await readOrder(order)).driverLocation.updatedAt).toBe(nowMs);
+    expect((await readOrder(order)).driverLocation?.updatedAt).toBe(nowMs);
   });
 
   it('does not reveal the position on a delivered order', async () => {

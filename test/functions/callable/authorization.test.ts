@@ -47,7 +47,7 @@ describe.each([...ALLOWED_ROLES, ...ALLOWED_ROLES_WITH_TARGET])(
   '%s',
   (name, allowedRoles) => {
     const deniedRoles = (['customer', 'driver', 'agent', null] as const).filter(
-      role => !allowedRoles.includes(role),
+      role => role === null || !allowedRoles.includes(role),
     );
 
     it('refuses a caller who is not signed in', async () => {

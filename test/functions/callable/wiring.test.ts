@@ -74,7 +74,7 @@ it('takes an account from its first code to its deletion', async () => {
   );
   const {token} = await callFunction('verifyCode', {
     phone,
-    code: extractSignInCode(text),
+    code: extractSignInCode(text) ?? '',
   });
   const {user} = await signInWithCustomToken(auth, token);
   await callFunction('createAccount', {

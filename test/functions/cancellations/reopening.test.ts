@@ -150,6 +150,6 @@ describe('a delayed call for the first assignment, after a second driver is assi
 
     await order.driver.call('updateDriverLocation', {lat: 31, lng: 32});
 
-    expect((await readOrder(order)).driverLocation.lat).toBe(30.0444);
+    expect((await readOrder(order)).driverLocation?.lat).toBe(30.0444);
   });
 });

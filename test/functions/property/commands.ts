@@ -26,7 +26,7 @@ export interface Simulation {
 type CommandBuilder = (
   simulation: Simulation,
   operation: Operation,
-) => [callerId: string, input: object] | undefined;
+) => [callerId: string, input: object] | null | undefined;
 
 const WEIGHTS: Record<Operation['name'], number> = {
   createOrder: 3,
@@ -120,7 +120,7 @@ const BUILDERS: Record<Command['name'], CommandBuilder> = {
     const order = model.orders.find(({id}) => id === offer?.orderId);
     const isStaleSplit = variantIndex % 8 === 7;
     return (
-      offer && [
+      order && [
         order.customerId,
         {
           orderId: order.id,
@@ -136,7 +136,7 @@ const BUILDERS: Record<Command['name'], CommandBuilder> = {
   advanceStatus({model}, {targetIndex}) {
     const order = pickElement(model.orders.filter(isActive), targetIndex);
     return (
-      order && [
+      order?.offer && [
         order.offer.driverId,
         {
           orderId: order.id,
@@ -202,27 +202,32 @@ const BUILDERS: Record<Command['name'], CommandBuilder> = {
   expireOrders: ({agentId}) => [agentId, {}],
 };
 
-/** An operation without a target falls back to the latest step of an order's life that has one. */
+/** An operation without a target falls back to an earlier step of an order's life; the default is acceptOffer. */
+const FALLBACK_NAMES: Record<string, Command['name']> = {
+  acceptOffer: 'createOffer',
+  createOffer: 'createOrder',
+};
+
+function resolveOperation(
+  simulation: Simulation,
+  operation: Operation,
+): Command | undefined {
+  const {name, targetIndex, variantIndex} = operation;
+  if (name === 'repeat') {
+    const startIndex = pickElement([-1, -8, 0], variantIndex);
+    return pickElement(simulation.history.slice(startIndex), targetIndex);
+  }
+  const call = BUILDERS[name](simulation, operation);
+  return call ? {callerId: call[0], name, input: call[1]} : undefined;
+}
+
 export function buildCommand(
   simulation: Simulation,
   operation: Operation,
 ): Command {
-  if (operation.name === 'repeat' && simulation.history.length > 0) {
-    const repeatableCommands = simulation.history.slice(
-      pickElement([-1, -8, 0], operation.variantIndex),
-    );
-    return pickElement(repeatableCommands, operation.targetIndex);
-  }
-  const name = [
-    operation.name,
-    'acceptOffer',
-    'createOffer',
-    'createOrder',
-  ].find(
-    (candidate): candidate is Command['name'] =>
-      candidate !== 'repeat' &&
-      BUILDERS[candidate](simulation, operation) !== undefined,
+  const fallbackName = FALLBACK_NAMES[operation.name] ?? 'acceptOffer';
+  return (
+    resolveOperation(simulation, operation) ??
+    buildCommand(simulation, {...operation, name: fallbackName})
   );
-  const [callerId, input] = BUILDERS[name](simulation, operation);
-  return {callerId, name, input};
 }

@@ -48,7 +48,8 @@ export interface Model {
   usedKeys: Set<string>;
 }
 
-interface RuleArguments extends CommandInput {
+/** A rule reads only the fields that its own command has. */
+interface RuleArguments extends Required<CommandInput> {
   callerId: string;
   /** The id that the real handler gave to a new order or offer. */
   createdId: string;
@@ -146,7 +147,7 @@ const RULES = {
       order.status !== 'open' ||
       order.cancelledDriverIds.includes(callerId) ||
       model.orders.some(
-        other => isActive(other) && other.offer.driverId === callerId,
+        other => isActive(other) && other.offer?.driverId === callerId,
       ) ||
       model.pendingOffers.some(
         offer => offer.orderId === order.id && offer.driverId === callerId,
@@ -261,13 +262,14 @@ const RULES = {
 export function applyCommand(
   model: Model,
   {callerId, name, input}: Command,
-  createdId: string,
+  createdId: string | undefined,
 ): boolean {
-  if (model.usedKeys.has(input.idempotencyKey)) {
+  if (input.idempotencyKey && model.usedKeys.has(input.idempotencyKey)) {
     return true;
   }
   const order = model.orders.find(({id}) => id === input.orderId);
-  const isSuccess = RULES[name](model, {...input, callerId, createdId, order});
+  const args = {...input, callerId, createdId, order} as RuleArguments;
+  const isSuccess = RULES[name](model, args);
   if (isSuccess && input.idempotencyKey) {
     model.usedKeys.add(input.idempotencyKey);
   }

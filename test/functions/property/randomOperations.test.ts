@@ -78,6 +78,9 @@ async function runSequence(backend: Backend, operations: Operation[]) {
     await createCustomer(backend, 0),
   ];
   const drivers = await createMany(3, () => createDriver(backend));
+  const clientsById = Object.fromEntries(
+    [agent, ...customers, ...drivers].map(client => [client.uid, client]),
+  );
   const model: Model = {
     balances: {[customers[0].uid]: 200_00, [customers[1].uid]: 0},
     orders: [],
@@ -94,10 +97,7 @@ async function runSequence(backend: Backend, operations: Operation[]) {
 
   for (const operation of operations) {
     const command = buildCommand(simulation, operation);
-    const caller = [agent, ...customers, ...drivers].find(
-      ({uid}) => uid === command.callerId,
-    );
-    const createdId = executeCommand(caller, command);
+    const createdId = executeCommand(clientsById[command.callerId], command);
     const outcome = await getOutcome(createdId);
     const isSuccess = outcome === 'ok';
     const isSuccessExpected = applyCommand(

@@ -1,3 +1,4 @@
+import {extractSignInCode} from '../../../dev/devDocuments';
 import type {CallContext} from '../../../functions/src/callable/context';
 import type {Backend} from './backend';
 import {bindCaller, generatePhone} from './clients';
@@ -7,7 +8,7 @@ export async function startSignIn(backend: Backend, phone = generatePhone()) {
   const call = bindCaller(backend, null);
   const sendSms = jest.fn();
   await call('requestCode', {phone}, {providers: {smsSender: {sendSms}}});
-  const [code] = /\d{6}/.exec(sendSms.mock.calls[0][1]);
+  const code = extractSignInCode(sendSms.mock.calls[0][1]) ?? '';
 
   async function verifyCode(
     typedCode: string,

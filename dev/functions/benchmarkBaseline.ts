@@ -2,14 +2,14 @@ import {getFirestore} from 'firebase-admin/firestore';
 import {onCall} from 'firebase-functions/https';
 import {FUNCTIONS_REGION} from '@domain/callables';
 
-/** The smallest transactional callable: it reads and renames the caller. The benchmark compares the real ones with it. */
-export const benchmarkBaseline = onCall<{name: string}>(
+/** The benchmark's baseline: a transaction that reads and writes one document, which its caller can listen to. */
+export const benchmarkBaseline = onCall<{orderId: string}>(
   {region: FUNCTIONS_REGION},
   ({auth, data}) =>
     getFirestore().runTransaction(async transaction => {
-      const snapshot = await transaction.get(
-        getFirestore().doc(`users/${auth?.uid}`),
+      const {ref} = await transaction.get(
+        getFirestore().doc(`users/${auth?.uid}/notifications/benchmark`),
       );
-      transaction.update(snapshot.ref, {name: data.name});
+      transaction.set(ref, {type: 'benchmark', orderId: data.orderId});
     }),
 );

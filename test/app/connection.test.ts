@@ -71,6 +71,15 @@ it('reconnects Firestore as soon as the device’s network returns', async () =>
   expect(reconnectFirestore).toHaveBeenCalledTimes(1);
 });
 
+it('notices on resume that the network returned while the app was in the background', async () => {
+  useConnectionStore.setState({isDeviceConnected: false});
+  await startMonitor();
+
+  await monitor.handleResume();
+
+  expect(useConnectionStore.getState().isDeviceConnected).toBe(true);
+});
+
 it('ignores the timeout of a request from before the reconnection', async () => {
   fetchServerTime.mockReturnValueOnce(
     new Promise((_resolve, reject) => setTimeout(reject, 10_000)),

@@ -12,7 +12,7 @@ interface Backend {
 }
 
 export interface ServerMonitor {
-  checkServer: () => Promise<void>;
+  handleResume: () => Promise<void>;
   stopMonitor: () => void;
 }
 
@@ -59,11 +59,20 @@ export function startServerMonitor(backend: Backend): ServerMonitor {
   });
   checkServer();
 
+  /** iOS sends no network events in the background, so an answer from the server overrules a stale "disconnected". */
+  async function handleResume(): Promise<void> {
+    if (useConnectionStore.getState().isDeviceConnected) {
+      await checkServer();
+    } else if (await backend.fetchServerTime().catch(() => null)) {
+      useConnectionStore.setState({isDeviceConnected: true});
+    }
+  }
+
   function stopMonitor(): void {
     latestCheckId++;
     clearTimeout(retryTimer);
     unsubscribe();
   }
 
-  return {checkServer, stopMonitor};
+  return {handleResume, stopMonitor};
 }

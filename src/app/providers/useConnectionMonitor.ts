@@ -19,7 +19,7 @@ export function useConnectionMonitor(): void {
   const {firebase, connectivity} = useServices();
   const monitorRef = useRef<ServerMonitor>(null);
 
-  useAppResume(() => monitorRef.current?.checkServer());
+  useAppResume(() => monitorRef.current?.handleResume());
 
   useEffect(
     () =>

@@ -42,7 +42,7 @@ export const etaMinutesSchema = createIntegerSchema(
   1,
   MAX_ETA_MINUTES,
 ).required(REQUIRED_MESSAGE);
-export const itemsSchema = array(createTextSchema(MAX_ITEM_LENGTH)).max(
+const itemsSchema = array(createTextSchema(MAX_ITEM_LENGTH)).max(
   MAX_ITEM_COUNT,
   encodeFieldError('tooManyItems', MAX_ITEM_COUNT),
 );

@@ -93,11 +93,14 @@ describe('getNotificationRoute', () => {
   it.each([
     ['open', 'Offers'],
     ['assigned', 'Tracking'],
-    ['delivered', 'OrderDetail'],
+    ['delivered', 'Rate'],
+    ['expired', 'Offers'],
+    ['cancelled', 'OrderDetail'],
   ] as const)('routes an offer whose order is now %s to %s', (status, name) => {
     expect(
-      getNotificationRoute(PAYLOADS.offer, 'customer', [{id: orderId, status}])
-        .name,
+      getNotificationRoute(PAYLOADS.offer, 'customer', [
+        {id: orderId, status, ratingStars: null},
+      ]).name,
     ).toBe(name);
   });
 });

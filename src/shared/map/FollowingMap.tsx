@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {isInsideBoundingBox, type Coordinates} from '@domain/geo';
 import {useLanguage} from '../i18n/useLanguage';
+import {useIsOffline} from '../lib/connection';
 import type {MapCamera, MapMarker} from '../services/mapView';
 import {useServices} from '../services/ServicesContext';
 import {SIZE, SPACING} from '../theme/tokens';
@@ -78,7 +79,11 @@ export function FollowingMap({
 }: FollowingMapProps): ReactElement {
   const {MapView} = useServices();
   const language = useLanguage();
-  const topInset = useSafeAreaInsets().top;
+  // The top bar covers the map, and so does the offline banner under it.
+  const topInset =
+    useSafeAreaInsets().top +
+    SIZE.touchTarget +
+    (useIsOffline() ? SIZE.button : 0);
   const [isFollowing, setIsFollowing] = useState(true);
 
   const mappedPoints = markers
@@ -92,7 +97,7 @@ export function FollowingMap({
 
   const padding = useMemo(
     () => ({
-      top: topInset + SIZE.touchTarget + MARKER_MARGIN,
+      top: topInset + MARKER_MARGIN,
       bottom: sheetHeight + MARKER_MARGIN,
       left: 2 * MARKER_MARGIN,
       right: 2 * MARKER_MARGIN,

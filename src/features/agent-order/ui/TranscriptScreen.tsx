@@ -12,7 +12,8 @@ import {StateIllustration} from '@/shared/ui/illustrations/StateIllustration';
 import {Column} from '@/shared/ui/Layout';
 import {PagedList} from '@/shared/ui/PagedList';
 import {Screen} from '@/shared/ui/Screen';
-import {Caption, Text} from '@/shared/ui/Text';
+import {Caption} from '@/shared/ui/Text';
+import {UserText} from '@/shared/ui/UserText';
 
 function TranscriptRow({message}: {message: Message}): ReactElement {
   const {t} = useTranslation();
@@ -30,7 +31,7 @@ function TranscriptRow({message}: {message: Message}): ReactElement {
           formatTime(message.sentAt),
         )}
       </Caption>
-      <Text selectable>{message.text}</Text>
+      <UserText selectable text={message.text} />
     </Column>
   );
 }

@@ -1,7 +1,7 @@
 import type {NotificationPayload} from '@domain/notification';
 import type {Order} from '@domain/order';
 import type {Role} from '@domain/user';
-import {getOrderRoute} from '@/entities/order/model/getOrderRoute';
+import {getLiveOrderRoute} from '@/entities/order/model/getOrderRoute';
 import type {AppRoutes} from '@/shared/navigation/routes';
 
 export type NotificationRoute = {
@@ -53,7 +53,7 @@ export function isShownOnRoute(
 export function getNotificationRoute(
   payload: NotificationPayload,
   role: Role,
-  orders: Pick<Order, 'id' | 'status'>[],
+  orders: Pick<Order, 'id' | 'status' | 'ratingStars'>[],
 ): NotificationRoute {
   switch (payload.type) {
     case 'message_received':
@@ -75,7 +75,7 @@ export function getNotificationRoute(
       const {orderId} = payload;
       const order = orders.find(({id}) => id === orderId);
       return {
-        name: order ? getOrderRoute(order.status) : 'OrderDetail',
+        name: order ? getLiveOrderRoute(order) : 'OrderDetail',
         params: {orderId},
       };
     }

@@ -1,11 +1,12 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {DomainError} from '@domain/errors';
 import {createTicketSchema} from '@domain/schemas/conversations';
+import {useIdempotentCallable} from '@/shared/api/useIdempotentCallable';
 import {useSchemaForm, type SchemaForm} from '@/shared/lib/useSchemaForm';
 import type {ConversationRoutes} from '@/shared/navigation/conversationRoutes';
 import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
-import {useIdempotentCallable} from './useIdempotentCallable';
 
 const ticketFormSchema = createTicketSchema.pick(['subject', 'text']);
 
@@ -24,6 +25,7 @@ export function useNewTicket(
 ): NewTicketState {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const {call, isLoading, error} = useIdempotentCallable('createTicket');
   const [orderId, setOrderId] = useState(params?.orderId);
   const [ticketId, setTicketId] = useState<string | null>(null);
@@ -34,10 +36,10 @@ export function useNewTicket(
 
   // An effect, so that the discard question is already off when the screen is replaced.
   useEffect(() => {
-    if (ticketId !== null) {
+    if (ticketId !== null && isFocused) {
       navigation.replace('Ticket', {ticketId});
     }
-  }, [navigation, ticketId]);
+  }, [navigation, ticketId, isFocused]);
 
   const submitTicket = form.handleSubmit(async values => {
     const outcome = await call({...values, orderId});

@@ -8,6 +8,7 @@ import {
   useDraft,
 } from '@/entities/message/model/conversationStore';
 import {useCurrentUser} from '@/entities/session/model/sessionStore';
+import {useIdempotentCallable} from '@/shared/api/useIdempotentCallable';
 import {useIsOffline} from '@/shared/lib/connection';
 import {useAppNavigation} from '@/shared/navigation/useAppNavigation';
 import {Button} from '@/shared/ui/Button';
@@ -16,7 +17,6 @@ import {MessageComposer} from '@/shared/ui/MessageComposer';
 import {ErrorNotice, Notice} from '@/shared/ui/Notice';
 import {Caption} from '@/shared/ui/Text';
 import {UserText} from '@/shared/ui/UserText';
-import {useIdempotentCallable} from '../model/useIdempotentCallable';
 
 function ReplyComposer({ticketId}: {ticketId: string}): ReactElement {
   const draft = useDraft(ticketId);

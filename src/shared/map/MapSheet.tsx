@@ -2,10 +2,16 @@ import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useContext, useMemo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, type LayoutChangeEvent} from 'react-native';
-import {SPACING} from '../theme/tokens';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  type LayoutChangeEvent,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SIZE, SPACING} from '../theme/tokens';
 import {Column} from '../ui/Layout';
 import {IsInSheetContext} from '../ui/TextInput';
 import {Touchable} from '../ui/Touchable';
@@ -37,6 +43,14 @@ function ToggleHandle(): ReactElement {
   );
 }
 
+/** The collapsed sheet stays below the map's top bar, which holds Back and Cancel. */
+function useMaxCollapsedHeight(): number {
+  const topBarHeight =
+    useSafeAreaInsets().top + SIZE.touchTarget + 2 * SPACING.sm;
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  return useWindowDimensions().height - topBarHeight - tabBarHeight;
+}
+
 export function MapSheet({
   collapsedHeight,
   onCollapsedHeightChange,
@@ -48,18 +62,21 @@ export function MapSheet({
     styles.section,
     {paddingBottom: useBottomInset() + SPACING.lg},
   ];
+  const maxCollapsedHeight = useMaxCollapsedHeight();
   const hasDetails = Boolean(details);
+  const isExpandable = hasDetails || collapsedHeight === maxCollapsedHeight;
   // The library adds a snap point for the full content height.
   const snapPoints = useMemo(
     () =>
-      hasDetails && collapsedHeight !== null ? [collapsedHeight] : undefined,
-    [hasDetails, collapsedHeight],
+      isExpandable && collapsedHeight !== null ? [collapsedHeight] : undefined,
+    [isExpandable, collapsedHeight],
   );
 
   function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
     // A hidden screen can report an empty layout.
     if (layout.height > 0) {
-      onCollapsedHeightChange(Math.round(layout.height) + SHEET_HANDLE_HEIGHT);
+      const height = Math.round(layout.height) + SHEET_HANDLE_HEIGHT;
+      onCollapsedHeightChange(Math.min(height, maxCollapsedHeight));
     }
   }
 
@@ -67,7 +84,7 @@ export function MapSheet({
     <BottomSheet
       {...sheetProps}
       snapPoints={snapPoints}
-      handleComponent={hasDetails ? ToggleHandle : SheetHandle}>
+      handleComponent={isExpandable ? ToggleHandle : SheetHandle}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <IsInSheetContext value>
           <Column gap="md" onLayout={handleLayout} style={sectionStyle}>

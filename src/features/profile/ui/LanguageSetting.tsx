@@ -5,9 +5,10 @@ import {LANGUAGES} from '@domain/user';
 import {useLanguage} from '@/shared/i18n/useLanguage';
 import {useIsOffline} from '@/shared/lib/connection';
 import {IconTile} from '@/shared/ui/Icon';
-import {ListRow} from '@/shared/ui/ListRow';
+import {Row} from '@/shared/ui/Layout';
 import {ErrorNotice} from '@/shared/ui/Notice';
 import {SegmentedControl} from '@/shared/ui/SegmentedControl';
+import {Text} from '@/shared/ui/Text';
 import {useUserUpdate} from '../model/useUserUpdate';
 
 /** Writes only the user document. The app's language follows that document, so the two cannot disagree. */
@@ -19,20 +20,20 @@ export function LanguageSetting(): ReactElement {
 
   return (
     <>
-      <ListRow
-        leading={<IconTile icon={Languages} />}
-        title={t('profile.language')}
-        trailing={
-          <SegmentedControl
-            label={t('profile.language')}
-            options={LANGUAGES}
-            value={currentLanguage}
-            isDisabled={isOffline}
-            getOptionLabel={language => t(`profile.languageName.${language}`)}
-            onChange={language => saveChanges({language})}
-          />
-        }
-      />
+      <Row gap="sm" justify="space-between" isWrapping>
+        <Row gap="md">
+          <IconTile icon={Languages} />
+          <Text weight="medium">{t('profile.language')}</Text>
+        </Row>
+        <SegmentedControl
+          label={t('profile.language')}
+          options={LANGUAGES}
+          value={currentLanguage}
+          isDisabled={isOffline}
+          getOptionLabel={language => t(`profile.languageName.${language}`)}
+          onChange={language => saveChanges({language})}
+        />
+      </Row>
       <ErrorNotice error={error} />
     </>
   );

@@ -20,8 +20,8 @@ function renderOffers(order = buildOrder()) {
 }
 
 it('counts down to the expiry', () => {
-  renderOffers();
-  advanceTime(138_000);
+  renderOffers(buildOrder({expiresAt: NOW_MS + 465_000}));
+  advanceTime(3_000);
   expect(screen.getByRole('timer')).toHaveTextContent('7:42 left');
 });
 
@@ -39,8 +39,8 @@ it('shows the right countdown when the device clock is an hour ahead', () => {
 });
 
 it('offers to post again at the deadline, before the server has expired the order', () => {
-  renderOffers();
-  advanceTime(600_000);
+  renderOffers(buildOrder({expiresAt: NOW_MS + 3_000}));
+  advanceTime(3_000);
   expect(screen.getByRole('button', {name: 'Post again'})).toBeOnTheScreen();
 });
 
